@@ -1,6 +1,6 @@
-# Sample guide file with model-written text. Places with an osm- ID take their coordinates,
-# hours and contact details from OpenStreetMap (© OpenStreetMap contributors, ODbL).
-city: "3169070"
+# Sample guide file with model-written text. Places with an osm- ID contain data from
+# OpenStreetMap (© OpenStreetMap contributors, ODbL).
+city: '3169070'
 modelWritten: true
 name: { en: Rome, ar: روما }
 
@@ -59,13 +59,13 @@ places:
     lat: 41.89026
     lng: 12.49237
     address: Piazza del Colosseo
-    hours: "Mar 29-Sep 30 08:30-19:15; Oct 01-Oct 24 08:30-18:30; Oct 25-Mar 28 08:30-16:30; Jan 01 off; Dec 25 off"
+    hours: 'Mar 29-Sep 30 08:30-19:15; Oct 01-Oct 24 08:30-18:30; Oct 25-Mar 28 08:30-16:30; Jan 01 off; Dec 25 off'
     fee: { en: From €18, ar: ابتداءً من 18 يورو }
     visitMinutes: 90
     bestTime: { en: Early morning, ar: الصباح الباكر }
     amenities: [restroom]
     website: https://colosseo.it/
-    phone: "+39 06 3996 7700"
+    phone: '+39 06 3996 7700'
     prominence: 1000
     description:
       en: The largest amphitheatre of the Roman world, opened in AD 80. Some fifty thousand people came here to watch gladiators and wild animal hunts.
@@ -106,7 +106,7 @@ places:
     lat: 41.8986
     lng: 12.4769
     address: Piazza della Rotonda
-    hours: "Mo-Su 09:00-19:00"
+    hours: 'Mo-Su 09:00-19:00'
     fee: { en: Ticket required, ar: الدخول بتذكرة }
     visitMinutes: 45
     bestTime: { en: Around noon, ar: وقت الظهيرة }
@@ -255,7 +255,7 @@ places:
     lat: 41.9031
     lng: 12.4663
     address: Lungotevere Castello 50
-    hours: "Tu-Su 09:00-19:30"
+    hours: 'Tu-Su 09:00-19:30'
     fee: { en: Ticket required, ar: الدخول بتذكرة }
     visitMinutes: 90
     bestTime: { en: Late afternoon, ar: قبيل الغروب }
@@ -282,7 +282,7 @@ places:
     lat: 41.906
     lng: 12.4828
     address: Piazza di Spagna
-    hours: "24/7"
+    hours: '24/7'
     fee: { en: Free, ar: مجانًا }
     visitMinutes: 30
     bestTime: { en: Sunset, ar: عند الغروب }
@@ -309,7 +309,7 @@ places:
     name: { en: Piazza Navona, ar: ساحة نافونا }
     lat: 41.899
     lng: 12.4731
-    hours: "24/7"
+    hours: '24/7'
     fee: { en: Free, ar: مجانًا }
     visitMinutes: 40
     bestTime: { en: Evening, ar: المساء }
@@ -336,12 +336,12 @@ places:
     lat: 41.89761
     lng: 12.49846
     address: Piazza di Santa Maria Maggiore
-    hours: "Mo-Su 07:00-19:00"
+    hours: 'Mo-Su 07:00-19:00'
     fee: { en: Free, ar: مجانًا }
     visitMinutes: 45
     amenities: [stepFree, restroom]
     website: https://www.basilicasantamariamaggiore.va
-    phone: "+39 06 698 86800"
+    phone: '+39 06 698 86800'
     prominence: 760
     description:
       en: A papal basilica with fifth-century mosaics, a gilded ceiling and the tallest bell tower in Rome.
@@ -365,7 +365,7 @@ places:
     lat: 41.88976
     lng: 12.49067
     address: Via di San Gregorio
-    hours: "24/7"
+    hours: '24/7'
     fee: { en: Free, ar: مجانًا }
     visitMinutes: 15
     bestTime: { en: Late afternoon, ar: قبيل الغروب }
@@ -418,7 +418,7 @@ places:
     lat: 41.89386
     lng: 12.49316
     address: Piazza di San Pietro in Vincoli 4/a
-    hours: "08:00-12:30,15:00-18:00; Mar Su[-1]-Oct Su[-1] -1 day 08:00-12:30,15:00-19:00"
+    hours: '08:00-12:30,15:00-18:00; Mar Su[-1]-Oct Su[-1] -1 day 08:00-12:30,15:00-19:00'
     fee: { en: Free, ar: مجانًا }
     visitMinutes: 30
     prominence: 600
@@ -471,10 +471,10 @@ places:
     localName: Basilica di Santa Prassede
     lat: 41.89624
     lng: 12.49869
-    hours: "Mo-Sa 10:00-12:00,16:00-18:00; Su 10:00-11:00,16:00-18:00"
+    hours: 'Mo-Sa 10:00-12:00,16:00-18:00; Su 10:00-11:00,16:00-18:00'
     fee: { en: Free, ar: مجانًا }
     visitMinutes: 25
-    phone: "+39 06 4882456"
+    phone: '+39 06 4882456'
     prominence: 500
     description:
       en: A side-street church that glitters with ninth-century mosaics.
@@ -543,7 +543,7 @@ places:
     lng: 12.50827
     address: Via Guglielmo Pepe 43
     website: https://www.ambrajovinelli.org/
-    phone: "+39 06 83082884"
+    phone: '+39 06 83082884'
     prominence: 320
     description:
       en: An Art Nouveau playhouse of 1909, long the home of Roman comedy and variety shows.
@@ -557,7 +557,7 @@ places:
     lat: 41.8956
     lng: 12.4722
     address: Piazza Campo de' Fiori
-    hours: "Mo-Sa 07:00-14:00"
+    hours: 'Mo-Sa 07:00-14:00'
     visitMinutes: 40
     bestTime: { en: Morning, ar: الصباح }
     prominence: 640
@@ -596,9 +596,9 @@ places:
     lat: 41.88929
     lng: 12.49662
     address: Via di San Giovanni in Laterano 88
-    hours: "Th-Tu 12:00-24:00"
+    hours: 'Th-Tu 12:00-24:00'
     cuisines: [italian, pizza]
-    phone: "+39 06 7096332"
+    phone: '+39 06 7096332'
     prominence: 300
     description:
       en: A noisy, inexpensive trattoria serving pasta and thin Roman pizza a few streets from the Colosseum.
@@ -611,10 +611,10 @@ places:
     lat: 41.89371
     lng: 12.50242
     address: Via Ferruccio 12/a
-    hours: "Mo-Sa 12:00-15:00,19:00-23:00"
+    hours: 'Mo-Sa 12:00-15:00,19:00-23:00'
     cuisines: [italian]
     website: https://www.trattoriavecchiaroma.it/
-    phone: "+39 06 4467143"
+    phone: '+39 06 4467143'
     prominence: 310
     description:
       en: A busy trattoria known for amatriciana tossed in a wheel of pecorino.
@@ -627,10 +627,10 @@ places:
     lat: 41.8961
     lng: 12.49945
     address: Via Merulana 271
-    hours: "Mo-Su 10:30-23:30"
+    hours: 'Mo-Su 10:30-23:30'
     cuisines: [lebanese, kebab]
     diets: [vegetarian, vegan]
-    phone: "+39 06 488 1216"
+    phone: '+39 06 488 1216'
     prominence: 250
     description:
       en: A Lebanese counter near Santa Maria Maggiore, with shawarma and plenty of meat-free dishes.
@@ -671,11 +671,11 @@ places:
     lat: 41.89359
     lng: 12.50813
     address: Via Principe Eugenio 65
-    hours: "Mo-Th 12:00-22:00; Fr-Sa 12:00-24:00; Su 10:00-22:00"
+    hours: 'Mo-Th 12:00-22:00; Fr-Sa 12:00-24:00; Su 10:00-22:00'
     amenities: [restroom, stepFree]
     cuisines: [ice_cream]
     diets: [vegan]
-    phone: "+39 06 4464740"
+    phone: '+39 06 4464740'
     prominence: 340
     description:
       en: A vast, old-fashioned gelato hall run by a family that has been in the trade since 1880.
@@ -689,7 +689,7 @@ places:
     lat: 41.89381
     lng: 12.50388
     address: Piazza Vittorio Emanuele II 106
-    hours: "Mo-Th,Su 08:00-01:00; Fr,Sa 08:00-02:00"
+    hours: 'Mo-Th,Su 08:00-01:00; Fr,Sa 08:00-02:00'
     cuisines: [coffee_shop, cake]
     prominence: 260
     description:
@@ -702,14 +702,7 @@ walks:
     description:
       en: Follow the Sacred Way down to the Colosseum, then climb over Nero’s buried palace to meet Michelangelo’s Moses.
       ar: انزل مع الطريق المقدس إلى الكولوسيوم، ثم اصعد فوق قصر نيرون المدفون حتى تبلغ تمثال موسى لمايكل أنجلو.
-    stops:
-      [
-        osm-w23913953,
-        osm-w23590989,
-        osm-r1834818,
-        osm-n13119048948,
-        osm-w201882369,
-      ]
+    stops: [osm-w23913953, osm-w23590989, osm-r1834818, osm-n13119048948, osm-w201882369]
 
   - id: rome-fountains-and-squares
     title: { en: Fountains and squares, ar: نوافير وساحات }
