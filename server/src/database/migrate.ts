@@ -1,0 +1,44 @@
+import { Migrator } from 'kysely';
+
+import type { Database } from './database';
+import * as places from './migrations/001-places';
+import * as search from './migrations/002-search';
+import * as placeRecords from './migrations/003-place-records';
+import * as photos from './migrations/004-photos';
+import * as events from './migrations/005-events';
+import * as walks from './migrations/006-walks';
+import * as generatedText from './migrations/007-generated-text';
+import * as counters from './migrations/008-counters';
+
+/** A released migration never changes: append a new one. */
+const MIGRATIONS = {
+  '001-places': places,
+  '002-search': search,
+  '003-place-records': placeRecords,
+  '004-photos': photos,
+  '005-events': events,
+  '006-walks': walks,
+  '007-generated-text': generatedText,
+  '008-counters': counters,
+};
+
+function createMigrator(database: Database): Migrator {
+  return new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
+}
+
+/** Applies the pending migrations in one transaction and returns their count. */
+export async function migrateDatabase(database: Database): Promise<number> {
+  const { error, results = [] } = await createMigrator(database).migrateToLatest();
+  if (error) throw error;
+  return results.length;
+}
+
+export async function assertMigrated(database: Database): Promise<void> {
+  const migrations = await createMigrator(database).getMigrations();
+  const pendingMigration = migrations.find(({ executedAt }) => !executedAt);
+  if (pendingMigration) {
+    throw new Error(
+      `The database at DATABASE_URL lacks migration ${pendingMigration.name}: run npm run db:migrate`,
+    );
+  }
+}

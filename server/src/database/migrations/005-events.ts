@@ -1,0 +1,25 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table events (
+      id text collate "C" primary key,
+      series_id text collate "C" not null,
+      city_id text collate "C" not null references cities,
+      title jsonb not null,
+      description jsonb not null,
+      starts_at timestamptz not null,
+      ends_at timestamptz,
+      listed_until timestamptz not null,
+      is_all_day boolean not null,
+      time_zone text not null,
+      venue_place_id text collate "C",
+      location_text text,
+      lat double precision,
+      lng double precision,
+      ticket_url text
+    );
+    create index on events (city_id, listed_until);
+    create index on events (series_id, starts_at);
+  `.execute(database);
+}

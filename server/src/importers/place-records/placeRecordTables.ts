@@ -1,0 +1,1 @@
+export type PlaceRecordTables = Record<never, never>;

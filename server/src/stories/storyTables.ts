@@ -1,0 +1,1 @@
+export type StoryTables = Record<never, never>;
