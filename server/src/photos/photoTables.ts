@@ -9,4 +9,8 @@ export type PhotoTables = {
     licence: string;
     source_url: string | null;
   };
+  /** Finished downloads, so that a repeated or resumed import requests no URL twice. */
+  photo_downloads: { url_hash: string; file_hash: string };
 };
+
+export type PhotoRow = PhotoTables['photos'];

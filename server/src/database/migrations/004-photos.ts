@@ -11,5 +11,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       source_url text,
       primary key (subject_id, file_hash)
     );
+
+    create table photo_downloads (
+      url_hash text collate "C" primary key,
+      file_hash text not null
+    );
   `.execute(database);
 }
