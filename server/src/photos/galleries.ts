@@ -1,29 +1,11 @@
-import { sql } from 'kysely';
-
 import type { Gallery } from '@contract/common';
 
 import { getPhotoUrl } from './photoFiles';
+import { findPhotos } from './photoRepository';
 import type { PhotoRow } from './photoTables';
 import type { Database } from '../database/database';
 
 const MAX_GALLERY_LENGTH = 20;
-
-async function findPhotosBySubjectId(
-  database: Database,
-  subjectIds: string[],
-): Promise<Map<string | null, PhotoRow[]>> {
-  const photosBySubjectId = new Map(subjectIds.map((id): [string, PhotoRow[]] => [id, []]));
-  if (subjectIds.length === 0) return photosBySubjectId;
-  const photos = await database
-    .selectFrom('photos')
-    .selectAll()
-    .where('subject_id', '=', sql<string>`any(${subjectIds})`)
-    .orderBy('sort_index')
-    .orderBy('file_hash')
-    .execute();
-  for (const photo of photos) photosBySubjectId.get(photo.subject_id)?.push(photo);
-  return photosBySubjectId;
-}
 
 function createGallery(photos: PhotoRow[]): Gallery {
   const photoByFileHash = new Map(photos.map((photo) => [photo.file_hash, photo]));
@@ -48,7 +30,10 @@ export async function loadGalleries(
   subjectIdLists: (string | null)[][],
 ): Promise<Gallery[]> {
   const subjectIds = subjectIdLists.flat().filter((id) => id !== null);
-  const photosBySubjectId = await findPhotosBySubjectId(database, subjectIds);
+  const photosBySubjectId = new Map<string | null, PhotoRow[]>(subjectIds.map((id) => [id, []]));
+  for (const photo of await findPhotos(database, subjectIds)) {
+    photosBySubjectId.get(photo.subject_id)?.push(photo);
+  }
   return subjectIdLists.map((ids) =>
     createGallery(ids.flatMap((id) => photosBySubjectId.get(id) ?? [])),
   );
