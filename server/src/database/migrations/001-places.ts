@@ -55,6 +55,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       story_source jsonb,
       sources jsonb not null
     );
+    create index on places (city_id, prominence) include (is_listed);
 
     create table place_aliases (
       alias_id text collate "C" primary key,
