@@ -1,4 +1,4 @@
-import type { JSONColumnType, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 import type { Localized } from '../places/placeTables';
 
@@ -19,6 +19,8 @@ export type WalkTables = {
     has_step_free_legs: boolean;
     /** 0 to 1000, on the scale of places. */
     prominence: number;
+    /** False once its source no longer gives the walk: it leaves search, but its ID resolves. */
+    is_listed: Generated<boolean>;
   };
 };
 

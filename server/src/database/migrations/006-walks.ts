@@ -14,7 +14,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       total_meters integer not null,
       total_minutes integer not null,
       has_step_free_legs boolean not null,
-      prominence smallint not null
+      prominence smallint not null,
+      is_listed boolean not null default true
     );
     create index on walks (city_id);
   `.execute(database);

@@ -1,0 +1,47 @@
+import { Actor } from '@valhallajs/valhallajs';
+
+import { REQUEST_TIMEOUT_MS } from '@contract/common';
+
+import type { RoutePlanner } from './routePlanner';
+import { createTaskQueue } from './taskQueue';
+import { findCurrentTileSet } from './tileSets';
+import { createValhallaConfig } from './valhallaConfig';
+import { requestLegMatrix, requestRoute } from './valhallaRequests';
+
+const QUEUE_LIMITS = { maxPendingCount: 256, timeoutMs: REQUEST_TIMEOUT_MS };
+
+/**
+ * Actors are never released. The binding keys its native state by an actor's memory address, so a
+ * new actor at the address of a collected one would read the old tiles.
+ */
+const actorByDirectory = new Map<string, Actor>();
+
+function findCurrentActor(dataDirectory: string): Actor | undefined {
+  const directory = findCurrentTileSet(dataDirectory)?.directory;
+  if (!directory) return undefined;
+  if (!actorByDirectory.has(directory)) {
+    actorByDirectory.set(directory, new Actor(createValhallaConfig(directory)));
+  }
+  return actorByDirectory.get(directory);
+}
+
+/** Each call uses the tiles that are current in `dataDirectory`, and finds no route without any. */
+export function createValhallaRoutePlanner(dataDirectory: string): RoutePlanner {
+  // Valhalla runs on libuv's four threads. One stays free for files, DNS and compression, and a
+  // slow matrix never delays a route.
+  const enqueueRoute = createTaskQueue({ concurrency: 2, ...QUEUE_LIMITS });
+  const enqueueMatrix = createTaskQueue({ concurrency: 1, ...QUEUE_LIMITS });
+  return {
+    findRoute: (query) =>
+      enqueueRoute(async () => {
+        const actor = findCurrentActor(dataDirectory);
+        return actor ? requestRoute(actor, query) : null;
+      }),
+    findLegMatrix: (query) =>
+      enqueueMatrix(async () => {
+        const actor = findCurrentActor(dataDirectory);
+        if (actor) return requestLegMatrix(actor, query);
+        return query.positions.map(() => query.positions.map(() => null));
+      }),
+  };
+}
