@@ -1,0 +1,18 @@
+import type { Language } from '@contract/common';
+
+import { truncateAtSentence } from '../language-model/sentences';
+import type { PlaceRow } from '../places/placeTables';
+import { getOtherLanguage } from '../text/localizedText';
+
+const MAX_SOURCE_LENGTH = 6000;
+
+/**
+ * Returns the text to tell a story from: the one in `language`, unless the other language has
+ * over twice as much. It is empty for a place with no story.
+ */
+export function selectSourceText(place: PlaceRow, language: Language): string {
+  const ownText = place.story_source?.[language] ?? '';
+  const otherText = place.story_source?.[getOtherLanguage(language)] ?? '';
+  const text = otherText.length > 2 * ownText.length ? otherText : ownText;
+  return truncateAtSentence(text.trim(), MAX_SOURCE_LENGTH);
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import type { Language } from '@contract/common';
+
+import type { Completion } from '../language-model/languageModel';
+import { createInvalidOutputError } from '../language-model/languageModelError';
+import { convertToPlainText, parseOutput } from '../language-model/modelOutput';
+import { isWrittenIn, LANGUAGE_NAMES } from '../language-model/outputLanguage';
+import { groupSentences } from '../language-model/sentences';
+import { foldText } from '../text/foldText';
+
+/** About half a minute of speech, which is what Play repeats after Pause. */
+export const MAX_PARAGRAPH_LENGTH = 500;
+const MAX_STORY_LENGTH = 4000;
+
+const tolerantOutputSchema = z.object({
+  paragraphs: z.union([z.string(), z.array(z.string()).transform((items) => items.join('\n'))]),
+});
+
+/** Round years are exempt, since "the 1500s" and "2000 years" reword rather than invent. */
+function hasUnsourcedYear(story: string, sourceText: string): boolean {
+  const sourceNumbers = new Set(sourceText.match(/\p{Nd}+/gu)?.map(foldText));
+  const years = (story.match(/\p{Nd}+/gu) ?? [])
+    .map(foldText)
+    .filter((number) => /^(1\d|20)\d[1-9]$/.test(number));
+  // A source may shorten the end of a range, as in 1901–16.
+  return years.some((year) => !sourceNumbers.has(year) && !sourceNumbers.has(year.slice(2)));
+}
+
+/** Returns the story's paragraphs as plain text, or throws if it is unfit to store. */
+export function parseStoryParagraphs(
+  completion: Completion,
+  sourceText: string,
+  language: Language,
+): string[] {
+  const story = convertToPlainText(parseOutput(tolerantOutputSchema, completion).paragraphs);
+  if (story.length > Math.min(MAX_STORY_LENGTH, 2 * sourceText.length + MAX_PARAGRAPH_LENGTH)) {
+    throw createInvalidOutputError('is longer than its source text supports');
+  }
+  if (!isWrittenIn(story, language)) {
+    throw createInvalidOutputError(`is not in ${LANGUAGE_NAMES[language]}`);
+  }
+  if (hasUnsourcedYear(story, sourceText)) {
+    throw createInvalidOutputError('has a year that its source text lacks');
+  }
+  const paragraphs = story
+    .split('\n')
+    .filter((line) => /\p{L}/u.test(line))
+    .flatMap((line) => groupSentences(line, MAX_PARAGRAPH_LENGTH));
+  if (paragraphs.some((paragraph) => paragraph.length > MAX_PARAGRAPH_LENGTH)) {
+    throw createInvalidOutputError(`has a sentence of over ${MAX_PARAGRAPH_LENGTH} characters`);
+  }
+  return paragraphs;
+}
