@@ -53,6 +53,7 @@ export type PlaceSummary = z.infer<typeof placeSummarySchema>;
 export const placeSchema = z.object({
   kind: z.literal('place'),
   ...placeSummarySchema.shape,
+  formerIds: z.array(z.string()).describe('IDs of places that were merged into this one.'),
   localName: z.string().nullable().describe('The name on signs, where it differs from name.'),
   address: z.string().describe('Empty when unknown.'),
   description: z.string().nullable(),

@@ -50,14 +50,16 @@ export const searchQuerySchema = contextQuerySchema.safeExtend({
   amenities: listParameterSchema.pipe(z.array(amenitySchema)).optional(),
   sort: z.enum(['relevance', 'distance']).default('relevance'),
   limit: numberParameterSchema.pipe(z.int().min(1).max(MAX_SEARCH_LIMIT)).default(30),
-  cursor: inputTextSchema.max(500).optional(),
+  cursor: inputTextSchema.max(1000).optional(),
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const searchResponseSchema = z.object({
   items: z.array(searchItemSchema),
   nextCursor: z.string().nullable(),
-  city: citySummarySchema.nullable().describe('The city of cityId, else the city at lat and lng.'),
+  city: citySummarySchema
+    .nullable()
+    .describe('The city that q names, else the city of cityId, else the city at lat and lng.'),
 });
 export type SearchResponse = z.infer<typeof searchResponseSchema>;
 
@@ -69,5 +71,9 @@ export type SuggestQuery = z.infer<typeof suggestQuerySchema>;
 export const suggestResponseSchema = z.object({
   cities: z.array(citySummarySchema),
   places: z.array(placeSummarySchema),
+  namedCityId: z
+    .string()
+    .nullable()
+    .describe('The first of cities, if q is its whole name and does not more likely mean a place.'),
 });
 export type SuggestResponse = z.infer<typeof suggestResponseSchema>;

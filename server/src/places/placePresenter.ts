@@ -1,6 +1,7 @@
 import type { Language } from '@contract/common';
 import type { Place, PlaceSummary } from '@contract/places';
 
+import { findAliases } from './placeRepository';
 import type { PlaceRow } from './placeTables';
 import { getCityName } from '../cities/cityPresenter';
 import { findCitySummaryRows } from '../cities/cityRepository';
@@ -61,8 +62,12 @@ export async function loadPlaces(
   language: Language,
   now: Date,
 ): Promise<Place[]> {
-  const [summaries, galleries] = await Promise.all([
+  const [summaries, aliases, galleries] = await Promise.all([
     loadPlaceSummaries(database, rows, language),
+    findAliases(
+      database,
+      rows.map((row) => row.id),
+    ),
     loadGalleries(
       database,
       rows.map((row) => [row.id, row.wikidata_id]),
@@ -75,6 +80,9 @@ export async function loadPlaces(
     return {
       kind: 'place',
       ...summary,
+      formerIds: aliases
+        .filter((alias) => alias.place_id === row.id)
+        .map((alias) => alias.alias_id),
       localName: foldText(row.local_name) === foldText(summary.name) ? null : row.local_name,
       address: row.address ?? '',
       description: text.description ?? null,

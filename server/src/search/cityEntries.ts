@@ -5,7 +5,7 @@ import { hasArabicLetter } from '../text/localizedText';
 
 type CityEntry = SearchTables['search_city_names'];
 
-const MIN_MAJOR_POPULATION = 50_000;
+export const MIN_MAJOR_POPULATION = 50_000;
 const WEIGHT_PER_POPULATION_DIGIT = 50;
 const DISTRICT_PENALTY = 150;
 const ALTERNATE_NAME_PENALTY = 60;

@@ -6,6 +6,10 @@ import type { BoundingBox } from '@contract/search';
 
 const METERS_PER_DEGREE = convertToRadians(EARTH_RADIUS_METERS);
 
+export function getPosition({ lat, lng }: Partial<Position>): Position | undefined {
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}
+
 function wrapLongitude(longitude: number): number {
   return ((longitude + 540) % 360) - 180;
 }

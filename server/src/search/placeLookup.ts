@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Position } from '@contract/common';
 
 import { getBoxAround, isInBox, selectDistance } from './geography';
-import { MIN_NOTABLE_PROMINENCE } from './scopes';
+import { SPATIAL_TIERS } from './scopes';
 import type { Database } from '../database/database';
 import type { PlaceRow } from '../places/placeTables';
 import { splitSearchWords } from '../text/foldText';
@@ -16,12 +16,13 @@ export async function findPlaceRowsNear(
 ): Promise<PlaceRow[]> {
   const isNear = isInBox(sql`location`, getBoxAround(position, radiusMeters));
   const distance = selectDistance(sql`location`, position);
-  const threshold = sql.lit(MIN_NOTABLE_PROMINENCE);
+  const tierQueries = SPATIAL_TIERS.map(
+    ({ condition }) =>
+      sql`select id, ${distance} as distance from search_places where ${condition} and ${isNear}`,
+  );
   const { rows } = await sql<PlaceRow>`
     select places.* from places join (
-      select id, ${distance} as distance from search_places
-      where (${isNear} and prominence >= ${threshold}) or (${isNear} and prominence < ${threshold})
-      order by distance, id limit ${limit}
+      ${sql.join(tierQueries, sql` union all `)} order by distance, id limit ${limit}
     ) nearest using (id)
     where distance <= ${radiusMeters}
     order by distance, id

@@ -40,13 +40,18 @@ export async function addToVocabulary(database: Database, words: string[]): Prom
  * Returns, for each of `words`, the indexed words that differ from it by one inserted, deleted or
  * replaced letter, or by two adjacent letters swapped.
  */
-export async function findCorrections(database: Database, words: string[]): Promise<string[][]> {
-  const variants = words.filter((word) => CORRECTABLE_WORD.test(word)).flatMap(listVariants);
-  if (variants.length === 0) return words.map(() => []);
+export async function findCorrections(
+  database: Database,
+  words: string[],
+): Promise<Map<string, string[]>> {
+  const typedWords = words.filter((word) => CORRECTABLE_WORD.test(word));
+  if (typedWords.length === 0) return new Map();
   const { rows } = await sql<{ word: string }>`
-    select distinct word from search_word_variants where variant = any(${variants}) ${PREPARED}
+    select distinct word from search_word_variants
+    where variant = any(${typedWords.flatMap(listVariants)}) ${PREPARED}
   `.execute(database);
-  return words.map((typed) =>
-    rows.map(({ word }) => word).filter((word) => isOneTypoApart(typed, word)),
+  const candidates = rows.map(({ word }) => word);
+  return new Map(
+    typedWords.map((typed) => [typed, candidates.filter((word) => isOneTypoApart(typed, word))]),
   );
 }

@@ -1,0 +1,244 @@
+import fc from 'fast-check';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { indexPlaceNames } from './nameIndex';
+import { CAIRO, insertCity, insertPlace, ROME } from '../../../dev/testing/server/placeFixtures';
+import { setUpSearchTests } from '../../../dev/testing/server/searchFixtures';
+
+const { database, client, search, searchIds, suggest } = await setUpSearchTests();
+const NEAR_ROME = { lat: 41.9, lng: 12.5 };
+
+async function suggestPlaceIds(query) {
+  return (await suggest(query)).places.map(({ id }) => id);
+}
+
+async function suggestCityIds(q) {
+  return (await suggest({ q })).cities.map(({ id }) => id);
+}
+
+function insertCafe(id, name, overrides = {}) {
+  return insertPlace(database, {
+    id,
+    local_name: name,
+    category: 'cafe',
+    place_type: 'cafe',
+    prominence: 150,
+    ...overrides,
+  });
+}
+
+beforeEach(async () => {
+  await insertPlace(database, {
+    id: 'colosseum',
+    local_name: 'Colosseo',
+    name_en: 'Colosseum',
+    name_ar: 'الكولوسيوم',
+    prominence: 950,
+  });
+});
+
+describe('place names', () => {
+  test.each([
+    'colosseum',
+    'Colosseo',
+    'coloseum',
+    'colossuem',
+    'kolosseum',
+    'colossseum',
+    'COLOS',
+    'the colosseum',
+    'الكولوسيوم',
+    'كولوسيوم',
+  ])('%s ranks the Colosseum above cafés named after it', async (q) => {
+    await insertCafe('namesake', 'Colosseum');
+    await insertCafe('misspelt', 'Coloseum');
+
+    expect((await searchIds({ q, ...NEAR_ROME }))[0]).toBe('colosseum');
+    expect((await suggestPlaceIds({ q, ...NEAR_ROME }))[0]).toBe('colosseum');
+  });
+
+  test.each([
+    ['castel santangelo', "Castel Sant'Angelo"],
+    ['sant angelo', 'Castel Sant’Angelo'],
+    ['castel s', "Castel Sant'Angelo"],
+    ['musee oceanographique', 'Musée Océanographique'],
+    ['ابراهيم', 'إبراهيم'],
+    ['مدرسه', 'مدرسة'],
+    ['الحلة', 'الحلّة'],
+    ['سوق', 'ســـــوق'],
+    ['金閣', '金閣寺'],
+  ])('%s finds %s', async (q, name) => {
+    await insertCafe('expected', name);
+
+    expect(await searchIds({ q, cityId: ROME.id })).toEqual(['expected']);
+    expect(await suggestPlaceIds({ q })).toEqual(['expected']);
+  });
+
+  test('requires a short unfinished word to match too', async () => {
+    await insertCafe('greco', 'Antico Greco');
+    await insertCafe('forno', 'Antico Forno');
+
+    expect(await suggestPlaceIds({ q: 'antico g' })).toEqual(['greco']);
+  });
+
+  test('does not correct a short word that matches as typed', async () => {
+    await insertCafe('mario', 'Da Mario');
+    await insertPlace(database, { local_name: 'Santa Maria', prominence: 900 });
+
+    expect(await searchIds({ q: 'mario', cityId: ROME.id })).toEqual(['mario']);
+  });
+
+  test('finds a famous place from another city', async () => {
+    expect(await searchIds({ q: 'colos', cityId: CAIRO.id })).toEqual(['colosseum']);
+  });
+
+  test('lists a local namesake and then the famous place elsewhere', async () => {
+    await insertCafe('local', 'Colosseum', { city_id: CAIRO.id });
+
+    expect(await searchIds({ q: 'colosseum', cityId: CAIRO.id })).toEqual(['local', 'colosseum']);
+  });
+
+  test('keeps a text search inside bbox', async () => {
+    expect(await searchIds({ q: 'colosseum', bbox: '12.6,41.8,12.7,42' })).toEqual([]);
+  });
+
+  test('omits a place that is no longer listed', async () => {
+    await database.updateTable('places').set({ is_listed: false }).execute();
+    await indexPlaceNames(database, ['colosseum']);
+
+    expect(await searchIds({ q: 'colosseum' })).toEqual([]);
+  });
+});
+
+describe('kinds of place', () => {
+  test.each(['museum', 'Museums', 'متحف', 'المتاحف'])('%s finds the local museums', async (q) => {
+    await insertPlace(database, {
+      id: 'borghese',
+      local_name: 'Galleria Borghese',
+      place_type: 'museum',
+    });
+    await insertPlace(database, {
+      city_id: CAIRO.id,
+      name_en: 'Egyptian Museum',
+      place_type: 'museum',
+      prominence: 900,
+    });
+
+    expect(await searchIds({ q, cityId: ROME.id })).toEqual(['borghese']);
+  });
+
+  test('finds a cuisine without treating it as a typo', async () => {
+    await insertCafe('remo', 'Da Remo', { cuisines: ['pizza'] });
+    await insertPlace(database, { local_name: 'Piazza Navona', prominence: 900 });
+
+    expect(await searchIds({ q: 'pizza', ...NEAR_ROME })).toEqual(['remo']);
+  });
+});
+
+describe('city names', () => {
+  test.each(['ro', 'rome', 'roma', 'rmoe', 'روما'])('%s suggests Rome, Italy first', async (q) => {
+    await insertCity(database, {
+      id: '4219762',
+      name: 'Rome',
+      country_code: 'US',
+      population: 36_000,
+    });
+    await insertCity(database, {
+      id: '932151',
+      name: 'Roma',
+      country_code: 'LS',
+      population: 14_000,
+    });
+
+    expect((await suggestCityIds(q))[0]).toBe(ROME.id);
+  });
+
+  test('ranks a city with places above a larger namesake without', async () => {
+    await insertCity(database, { id: 'large', name: 'Tripoli', population: 1_100_000 });
+    await insertCity(database, { id: 'small', name: 'Tripoli', population: 20_000 });
+    await insertPlace(database, { city_id: 'small' });
+
+    expect(await suggestCityIds('tripoli')).toEqual(['small', 'large']);
+  });
+
+  test.each([
+    ['roma', ROME.id],
+    ['القاهرة', CAIRO.id],
+    ['rom', null],
+  ])('%s has the namedCityId %s', async (q, expectedId) => {
+    expect((await suggest({ q })).namedCityId).toBe(expectedId);
+  });
+
+  test('gives no namedCityId for a town without places that shares a word with a sight', async () => {
+    await insertCity(database, { id: 'town', name: 'Trevi', population: 8000 });
+    await insertPlace(database, { name_en: 'Trevi Fountain' });
+
+    expect((await suggest({ q: 'trevi' })).namedCityId).toBeNull();
+  });
+
+  test('ranks a district below a smaller town', async () => {
+    await insertCity(database, {
+      id: 'district',
+      name: 'Chelsea',
+      population: 60_000,
+      feature_code: 'PPLX',
+    });
+    await insertCity(database, { id: 'town', name: 'Chelsea', population: 30_000 });
+
+    expect(await suggestCityIds('chelsea')).toEqual(['town', 'district']);
+  });
+
+  test.each([{ q: 'Rome' }, { q: 'Rome, Italy' }, { q: 'rmoe' }, { q: 'روما', cityId: CAIRO.id }])(
+    'searching for %j lists the sights of Rome',
+    async (query) => {
+      expect(await search(query)).toMatchObject({
+        items: [{ id: 'colosseum' }],
+        city: { id: ROME.id },
+      });
+    },
+  );
+
+  test('searching for a city without places returns that city and no items', async () => {
+    expect(await search({ q: 'cairo' })).toMatchObject({ items: [], city: { id: CAIRO.id } });
+  });
+
+  test.each(['colosseum rome', 'rome coloseum', 'landmarks in Rome'])(
+    '%s searches in Rome',
+    async (q) => {
+      await insertCafe('other', 'Greco');
+
+      expect(await searchIds({ q, cityId: CAIRO.id })).toEqual(['colosseum']);
+    },
+  );
+
+  test('prefers a local place whose name holds the name of another city', async () => {
+    await insertCafe('in-rome', 'Cafe Greco');
+    await insertCafe('in-cairo', 'Cafe Roma', { city_id: CAIRO.id });
+
+    expect(await searchIds({ q: 'cafe roma', cityId: CAIRO.id })).toEqual(['in-cairo']);
+  });
+});
+
+describe('special characters', () => {
+  test.each(['%', '_', "'", '\\', ':* | !', '🍕'])('%s matches nothing', async (q) => {
+    expect(await searchIds({ q, cityId: ROME.id })).toEqual([]);
+    expect(await suggest({ q })).toEqual({ cities: [], places: [], namedCityId: null });
+  });
+
+  test('rejects NUL and names q', async () => {
+    const { body } = await client.get('/places/search?q=a%00').expect(400);
+
+    expect(body.error.message).toMatch(/^q:/);
+  });
+
+  test('answers any text without a server error', async () => {
+    const texts = fc.oneof(fc.string({ size: 'medium' }), fc.string({ unit: 'binary' }));
+    await fc.assert(
+      fc.asyncProperty(texts, fc.constantFrom('search', 'suggest'), async (q, endpoint) => {
+        const { status } = await client.get(`/places/${endpoint}`).query({ q, ...NEAR_ROME });
+        expect([200, 400]).toContain(status);
+      }),
+      { seed: 1 },
+    );
+  });
+});

@@ -1,0 +1,72 @@
+import { findTag } from './placeTags';
+import { findCorrections } from './typoCorrection';
+import type { Database } from '../database/database';
+import { listSpellings, splitSearchWords } from '../text/foldText';
+
+const MAX_TERM_COUNT = 8;
+const MIN_PREFIX_LENGTH = 4;
+const STOP_WORDS = new Set(splitSearchWords('the of in and at near me el al في'));
+
+/** One word of a query. A result matches every term, each in any of the ways listed here. */
+export type SearchTerm = {
+  word: string;
+  isPrefix: boolean;
+  tag: string;
+  corrections: string[];
+};
+
+export type SearchText = {
+  /** All search words of the query, joined by spaces. */
+  phrase: string;
+  terms: SearchTerm[];
+  /** Corrections of `phrase` without its spaces, which is the form of an indexed city name. */
+  cityNameCorrections: string[];
+};
+
+/** The last of `words` may be unfinished, so it is a prefix at any length. */
+export function createSearchText(words: string[]): SearchText {
+  const contentWords = words.filter((word) => !STOP_WORDS.has(word));
+  const termWords = contentWords.length > 0 ? contentWords : words;
+  return {
+    phrase: words.join(' '),
+    terms: termWords.slice(0, MAX_TERM_COUNT).map((word) => ({
+      word,
+      isPrefix: word === words.at(-1) || word.length >= MIN_PREFIX_LENGTH,
+      tag: findTag(word) ?? word,
+      corrections: [],
+    })),
+    cityNameCorrections: [],
+  };
+}
+
+/** True for a query such as `italian restaurant`, which asks for a kind of place, not a name. */
+export function isTagQuery({ terms }: SearchText): boolean {
+  return terms.every(({ word }) => findTag(word));
+}
+
+/** Returns `text` with its corrections, or undefined if it has none. */
+export async function correctSearchText(
+  database: Database,
+  text: SearchText,
+): Promise<SearchText | undefined> {
+  const words = text.terms.map(({ word }) => word).filter((word) => !findTag(word));
+  if (words.length === 0) return undefined;
+  const cityName = text.phrase.replaceAll(' ', '');
+  const correctionsByWord = await findCorrections(database, [...new Set([...words, cityName])]);
+  if ([...correctionsByWord.values()].flat().length === 0) return undefined;
+  const terms = text.terms.map((term) => ({
+    ...term,
+    corrections: correctionsByWord.get(term.word) ?? [],
+  }));
+  return { ...text, terms, cityNameCorrections: correctionsByWord.get(cityName) ?? [] };
+}
+
+/** Matches a walk or an event, which the text index does not hold, by its `titles` and its `tag`. */
+export function matchesTitles({ terms }: SearchText, titles: string[], tag: string): boolean {
+  const titleWords = titles.flatMap(listSpellings).flatMap((spelling) => spelling.split(' '));
+  return terms.every(
+    (term) =>
+      term.tag === tag ||
+      titleWords.some((word) => word.startsWith(term.word) || term.corrections.includes(word)),
+  );
+}

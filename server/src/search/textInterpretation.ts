@@ -1,0 +1,137 @@
+import {
+  findCitiesByName,
+  findCityIdsInBox,
+  findCityIdsNear,
+  type NamedCityRow,
+} from './cityLookup';
+import { findNameMatches, type PlaceMatch } from './nameMatches';
+import { FAMOUS_SCOPES, PROMINENT_SCOPES, WORLD_SCOPES } from './scopes';
+import type { SearchArea, TextSearch } from './searchPlan';
+import { createSearchText, isTagQuery, type SearchText } from './searchText';
+import { createCitySummary } from '../cities/cityPresenter';
+import type { CitySummaryRow } from '../cities/cityRepository';
+import type { Database } from '../database/database';
+import { splitSearchWords } from '../text/foldText';
+
+const MAX_SEARCHED_CITY_COUNT = 100;
+const MAX_CITY_NAME_WORD_COUNT = 4;
+
+export type Interpretation = {
+  area: SearchArea;
+  textSearch?: TextSearch;
+  /** The city that the text names. It replaces the area of the request. */
+  namedCity?: CitySummaryRow;
+};
+
+type CityMention = { city: NamedCityRow; otherWords: string[] };
+
+async function findCityIds(database: Database, area: SearchArea): Promise<string[]> {
+  switch (area.kind) {
+    case 'city':
+      return [area.cityId];
+    case 'nearby':
+      return findCityIdsNear(database, area.position, MAX_SEARCHED_CITY_COUNT);
+    case 'viewport':
+      return findCityIdsInBox(database, area.box, MAX_SEARCHED_CITY_COUNT);
+    case 'world':
+      return [];
+  }
+}
+
+function getWorldScopes(area: SearchArea, text: SearchText): string[] {
+  if (area.kind === 'world') return WORLD_SCOPES;
+  return area.kind === 'viewport' || isTagQuery(text) ? [] : PROMINENT_SCOPES;
+}
+
+function isCountryName(words: string[], city: CitySummaryRow): boolean {
+  return (['en', 'ar'] as const).some((language) => {
+    const { countryName } = createCitySummary(city, language);
+    return splitSearchWords(countryName).join() === words.join();
+  });
+}
+
+/** Finds the best city whose name is all of `words`, or their start or end if it has places. */
+async function findCityMention(
+  database: Database,
+  words: string[],
+): Promise<CityMention | undefined> {
+  const otherWordsByName = new Map<string, string[]>();
+  for (let count = 1; count <= MAX_CITY_NAME_WORD_COUNT; count += 1) {
+    otherWordsByName.set(words.slice(0, count).join(''), words.slice(count));
+    otherWordsByName.set(words.slice(-count).join(''), words.slice(0, -count));
+  }
+  const cities = await findCitiesByName(database, [...otherWordsByName.keys()]);
+  return cities
+    .map((city) => {
+      const otherWords = otherWordsByName.get(city.matched_name) ?? [];
+      return { city, otherWords: isCountryName(otherWords, city) ? [] : otherWords };
+    })
+    .find(({ city, otherWords }) => city.place_count > 0 || otherWords.length === 0);
+}
+
+/** Returns undefined if the words beside the city's name match nothing in that city. */
+async function searchMentionedCity(
+  database: Database,
+  { city, otherWords }: CityMention,
+  phrase: string,
+): Promise<Interpretation | undefined> {
+  const area: SearchArea = { kind: 'city', cityId: city.id };
+  if (otherWords.length === 0) return { area, namedCity: city };
+  const scopes = { cityIds: [city.id], worldScopes: [] };
+  const typedText = { ...createSearchText(otherWords), phrase };
+  const { text, places } = await findNameMatches(database, typedText, scopes);
+  if (places.length === 0) return undefined;
+  return { area, namedCity: city, textSearch: { text, ...scopes, needsWholeName: false } };
+}
+
+/** `Pizzeria Napoli` in Berlin means the pizzeria, but `Naples` means the city anywhere. */
+function isCityMeant(mention: CityMention, cityIds: string[], exactMatch?: PlaceMatch): boolean {
+  const { city, otherWords } = mention;
+  if (!exactMatch) return true;
+  if (city.place_count === 0) return false;
+  const isMainName = otherWords.length === 0 && city.is_primary;
+  return isMainName || cityIds[0] === city.id || !cityIds.includes(exactMatch.city_id);
+}
+
+/**
+ * Decides what `words` mean in `area`: a city, something in a named city, or a name or kind of
+ * place, as typed or with typos corrected. Filters and paging do not affect the decision.
+ */
+export async function interpretText(
+  database: Database,
+  words: string[],
+  area: SearchArea,
+): Promise<Interpretation> {
+  const typedText = createSearchText(words);
+  const canNameCity = area.kind !== 'viewport' && !isTagQuery(typedText);
+  const cityIds = await findCityIds(database, area);
+  const worldScopes = getWorldScopes(area, typedText);
+  const [{ text, places, cities }, mention] = await Promise.all([
+    findNameMatches(database, typedText, { cityIds, worldScopes }),
+    canNameCity ? findCityMention(database, words) : undefined,
+  ]);
+  const isCorrected = text !== typedText;
+
+  if (mention && isCityMeant(mention, cityIds, isCorrected ? undefined : places[0])) {
+    const interpretation = await searchMentionedCity(database, mention, text.phrase);
+    if (interpretation) return interpretation;
+  }
+
+  const hasLocalMatch = places.some((place) => cityIds.includes(place.city_id));
+  const [city] = cities;
+  if (canNameCity && city && !hasLocalMatch) {
+    const isBestGuess = city.place_count > 0 && (isCorrected || places.length === 0);
+    if (isBestGuess) return { area: { kind: 'city', cityId: city.id }, namedCity: city };
+  }
+
+  const needsWholeName = hasLocalMatch && worldScopes.length > 0;
+  return {
+    area,
+    textSearch: {
+      text,
+      cityIds,
+      worldScopes: needsWholeName ? FAMOUS_SCOPES : worldScopes,
+      needsWholeName,
+    },
+  };
+}

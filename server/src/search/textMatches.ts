@@ -1,0 +1,64 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import { isTagQuery, type SearchTerm, type SearchText } from './searchText';
+
+const WHOLE_NAME_BONUS = 300;
+const NAME_START_BONUS = 50;
+
+/** A short word with one letter changed is often another word, as Mario is to Maria. */
+const MIN_LONG_WORD_LENGTH = 7;
+const LONG_WORD_TYPO_PENALTY = 200;
+const SHORT_WORD_TYPO_PENALTY = 1000;
+
+/** A shorter prefix matches so much of the index that it is cheaper to check on each candidate. */
+const MIN_INDEXED_PREFIX_LENGTH = 3;
+
+export function hasLongTerm({ terms }: SearchText): boolean {
+  return terms.some(({ word }) => word.length >= MIN_LONG_WORD_LENGTH);
+}
+
+/** Returns the term that is checked against `names` instead of the index, if there is one. */
+function findUnindexedTerm({ terms }: SearchText): SearchTerm | undefined {
+  if (terms.length === 1) return undefined;
+  return terms.find(({ word, isPrefix }) => isPrefix && word.length < MIN_INDEXED_PREFIX_LENGTH);
+}
+
+/** Returns the `tsquery` for `text` in `scope`. Search words and IDs hold no quote or backslash. */
+function formatTextQuery(text: SearchText, scope: string): string {
+  const unindexedTerm = findUnindexedTerm(text);
+  return text.terms
+    .filter((term) => term !== unindexedTerm)
+    .map(({ word, isPrefix, tag, corrections }) => {
+      const alternatives = [`#${tag}`, ...corrections].map((lexeme) => `'${scope}:${lexeme}'`);
+      return `('${scope}:${word}'${isPrefix ? ':*' : ''} | ${alternatives.join(' | ')})`;
+    })
+    .join(' & ');
+}
+
+/** Returns a FROM item with one row of `text_query` and `scope_number` for each of `scopes`. */
+export function selectScopes(text: SearchText, scopes: string[]): RawBuilder<unknown> {
+  const textQueries = scopes.map((scope) => formatTextQuery(text, scope));
+  return sql`unnest(${textQueries}::tsquery[]) with ordinality scopes (text_query, scope_number)`;
+}
+
+/** Returns the condition that a `search_places` row matches `text` in a row of `selectScopes`. */
+export function matchesText(text: SearchText): RawBuilder<boolean> {
+  return sql`terms @@ text_query and names like ${`% ${findUnindexedTerm(text)?.word ?? ''}%`}`;
+}
+
+/** Returns the prominence of a matching `search_places` row, adjusted by how well it matches. */
+export function selectRelevance(text: SearchText): RawBuilder<number> {
+  if (isTagQuery(text)) return sql`prominence`;
+  const typoPenalties = text.terms
+    .filter(({ corrections }) => corrections.length > 0)
+    .map(({ word }) => {
+      const penalty =
+        word.length < MIN_LONG_WORD_LENGTH ? SHORT_WORD_TYPO_PENALTY : LONG_WORD_TYPO_PENALTY;
+      return sql`- (names not like ${`% ${word}%`})::int * ${penalty}`;
+    });
+  return sql`(prominence + case
+    when strpos(names, ${`| ${text.phrase}`}) = 0 then 0
+    when strpos(names, ${`| ${text.phrase} |`}) = 0 then ${sql.lit(NAME_START_BONUS)}
+    else ${sql.lit(WHOLE_NAME_BONUS)}
+  end ${sql.join(typoPenalties, sql` `)})`;
+}
