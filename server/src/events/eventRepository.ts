@@ -1,8 +1,14 @@
 import type { EventRow } from './eventTables';
 import type { Database } from '../database/database';
+import { PREPARED } from '../database/preparedStatements';
 
 export function findEventRow(database: Database, id: string): Promise<EventRow | undefined> {
-  return database.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+  return database
+    .selectFrom('events')
+    .selectAll()
+    .where('id', '=', id)
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
 }
 
 /** `id` is the ID of an occurrence or of its series. */

@@ -8,6 +8,8 @@ export type EventTables = {
     id: string;
     /** Shared by the occurrences of one calendar event. */
     series_id: string;
+    /** The calendar file that last listed the event. */
+    calendar_id: string | null;
     city_id: string;
     title: JSONColumnType<Localized<string>>;
     description: JSONColumnType<Localized<string>>;

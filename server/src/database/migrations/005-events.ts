@@ -5,6 +5,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table events (
       id text collate "C" primary key,
       series_id text collate "C" not null,
+      calendar_id text collate "C",
       city_id text collate "C" not null references cities,
       title jsonb not null,
       description jsonb not null,
@@ -21,5 +22,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on events (city_id, listed_until);
     create index on events (series_id, starts_at);
+    create index on events using gist (point(lng, lat));
   `.execute(database);
 }

@@ -1,0 +1,112 @@
+import { type CalendarEvent, parseCalendarEvent } from './calendarEvent';
+import type { CalendarFile } from './calendarFile';
+import { type EventContent, readEventContent } from './eventContent';
+import { HORIZON_DAYS, listOccurrences, type Occurrence } from './occurrences';
+import type { VenueFinder } from './venueFinder';
+import type { CityRow } from '../../cities/cityTables';
+import type { EventRow } from '../../events/eventTables';
+import { countSkipped, type ImportSummary } from '../importSummary';
+
+export type CalendarImport = {
+  calendar: CalendarFile;
+  city: CityRow;
+  from: Date;
+  hasTicketLinks: boolean;
+  findVenue: VenueFinder;
+  summary: ImportSummary;
+};
+
+/** The rows to store, and the stored rows that they supersede. */
+export type EventChanges = {
+  rows: EventRow[];
+  /** Series that keep only the occurrences in `rows`. */
+  replacedSeriesIds: string[];
+  /** Occurrences that are cancelled or otherwise skipped. */
+  removedIds: string[];
+};
+
+function getOccurrenceId(seriesId: string, { key }: Occurrence): string {
+  return key ? `${seriesId}-${key}` : seriesId;
+}
+
+function findSkipReason(
+  calendar: CalendarFile,
+  event: CalendarEvent,
+  { title }: EventContent,
+): string | undefined {
+  if (calendar.isCancellation || event.status === 'CANCELLED') return 'cancelled';
+  if (event.class === 'PRIVATE' || event.class === 'CONFIDENTIAL') return 'marked private';
+  return (title.en ?? title.ar) ? undefined : 'SUMMARY is missing';
+}
+
+async function createEventRow(
+  { calendar, city, hasTicketLinks, findVenue }: CalendarImport,
+  seriesId: string,
+  occurrence: Occurrence,
+  content: EventContent,
+): Promise<EventRow> {
+  const venue = await findVenue(content.location, content.position);
+  const position = venue ?? content.position;
+  return {
+    id: getOccurrenceId(seriesId, occurrence),
+    series_id: seriesId,
+    calendar_id: calendar.id,
+    city_id: city.id,
+    title: content.title,
+    description: content.description,
+    starts_at: occurrence.startsAt,
+    ends_at: occurrence.endsAt,
+    listed_until: occurrence.listedUntil,
+    is_all_day: occurrence.isAllDay,
+    // An all-day event runs between midnights in the city's zone.
+    time_zone: venue && !occurrence.isAllDay ? venue.time_zone : city.time_zone,
+    venue_place_id: venue?.id ?? null,
+    location_text: content.location || null,
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+    ticket_url: hasTicketLinks ? content.httpsUrl : null,
+  };
+}
+
+/**
+ * Returns a row for each current occurrence of the series whose VEVENTs have `eventProperties`.
+ * Throws a `SkippedRecordError` if one of them is invalid.
+ */
+export async function createSeriesChanges(
+  calendarImport: CalendarImport,
+  seriesId: string,
+  eventProperties: string[],
+): Promise<EventChanges> {
+  const { calendar, city, from, summary } = calendarImport;
+  const events = eventProperties.map((properties) =>
+    parseCalendarEvent(properties, city.time_zone),
+  );
+  const occurrences = listOccurrences(events, { from, timeZone: city.time_zone });
+  if (occurrences.length === 0) {
+    countSkipped(
+      summary,
+      `ended before --from (default: today), or next recurs over ${HORIZON_DAYS} days later`,
+    );
+  }
+
+  // A file with only RECURRENCE-ID events amends a series that another file defines.
+  const isWholeSeries = events.some((event) => !event.recurrenceid);
+  const changes: EventChanges = {
+    rows: [],
+    replacedSeriesIds: isWholeSeries ? [seriesId] : [],
+    removedIds: [],
+  };
+  const contentByEvent = new Map<CalendarEvent, EventContent>();
+  for (const occurrence of occurrences) {
+    const content = contentByEvent.get(occurrence.event) ?? readEventContent(occurrence.event);
+    contentByEvent.set(occurrence.event, content);
+    const skipReason = findSkipReason(calendar, occurrence.event, content);
+    if (skipReason) {
+      countSkipped(summary, skipReason);
+      changes.removedIds.push(getOccurrenceId(seriesId, occurrence));
+    } else {
+      changes.rows.push(await createEventRow(calendarImport, seriesId, occurrence, content));
+    }
+  }
+  return changes;
+}
