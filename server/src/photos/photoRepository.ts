@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { PhotoRow } from './photoTables';
 import type { Database } from '../database/database';
+import { PREPARED } from '../database/preparedStatements';
 
 /** Returns the photos of `subjectIds` in gallery order. */
 export async function findPhotos(database: Database, subjectIds: string[]): Promise<PhotoRow[]> {
@@ -9,9 +10,10 @@ export async function findPhotos(database: Database, subjectIds: string[]): Prom
   return database
     .selectFrom('photos')
     .selectAll()
-    .where('subject_id', '=', sql<string>`any(${subjectIds})`)
+    .where(sql<boolean>`subject_id = any(${subjectIds})`)
     .orderBy('sort_index')
     .orderBy('file_hash')
+    .modifyEnd(PREPARED)
     .execute();
 }
 
