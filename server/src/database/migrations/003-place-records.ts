@@ -8,7 +8,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       origin text collate "C",
       is_retired boolean not null,
       match_keys text[] collate "C" not null,
-      content json not null,
+      content jsonb not null,
       primary key (id, source_kind)
     );
     create index on place_records (origin) where not is_retired;

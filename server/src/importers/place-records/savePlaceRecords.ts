@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { splitIntoBatches } from './batches';
 import { listMatchKeys } from './matchKeys';
 import { getRecordKey, type PlaceRecord, type StoredRecord } from './placeRecord';
@@ -62,8 +64,10 @@ async function applyChanges(
   await rebuildPlaces(database, [...indexByKey([...storedRecords, ...changedRecords]).values()]);
 }
 
-function haveSameContent(first: PlaceRecord, second: PlaceRecord): boolean {
-  return JSON.stringify(getRecordContent(first)) === JSON.stringify(getRecordContent(second));
+function haveSameContent(stored: StoredRecord, record: PlaceRecord): boolean {
+  // Storing a record as JSON drops its undefined fields.
+  const content: unknown = JSON.parse(JSON.stringify(getRecordContent(record)));
+  return isDeepStrictEqual(getRecordContent(stored), content);
 }
 
 async function saveBatch(
