@@ -28,3 +28,8 @@ export type LanguageModel = {
   /** Rejects with an `HttpError`, which is a `LanguageModelError` where the model is at fault. */
   createCompletion: (request: CompletionRequest) => Promise<Completion>;
 };
+
+/** Returns what is left of `INTERACTIVE_TIMEOUT_MS` for a request that began at `startedAt`. */
+export function getRemainingTimeMs(startedAt: Date): number {
+  return Math.max(0, startedAt.getTime() + INTERACTIVE_TIMEOUT_MS - Date.now());
+}

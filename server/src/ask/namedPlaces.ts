@@ -1,0 +1,94 @@
+import { ALL_KEYWORDS } from './questionKeywords';
+import type { CityRow } from '../cities/cityTables';
+import type { Database } from '../database/database';
+import { createDistinctiveTokenTest, removeStopWords } from '../mentions/commonWords';
+import { findPlaceMentions, isNotablePlace, type PlaceMention } from '../mentions/nameMatch';
+import { isTokenIn, type Token } from '../mentions/tokens';
+import type { PlaceRow } from '../places/placeTables';
+import { findPlaceRowsByWords } from '../search/placeLookup';
+import { findCorrections } from '../search/typoCorrection';
+import { splitSearchWords } from '../text/foldText';
+
+const MAX_NAMED_PLACE_COUNT = 3;
+const LOOKUP_LIMIT = 15;
+
+/** A shorter word is more often an ordinary word than a misspelt name. */
+const MIN_CORRECTED_WORD_LENGTH = 7;
+
+type TokenTest = (token: Token) => boolean;
+
+async function addCorrections(
+  database: Database,
+  tokens: Token[],
+  isNameToken: TokenTest,
+): Promise<Token[]> {
+  const words = tokens.map((token) => {
+    const [word = ''] = splitSearchWords(token[0]);
+    return isNameToken(token) && word.length >= MIN_CORRECTED_WORD_LENGTH ? word : '';
+  });
+  const corrections = await findCorrections(database, words);
+  return tokens.map((token, index) => [...token, ...(corrections.get(words[index]) ?? [])]);
+}
+
+/**
+ * An ordinary place needs its whole name. A notable one may be shortened ("Trevi"), or consist of
+ * keywords alone ("Egyptian Museum").
+ */
+function isConvincingMention(mention: PlaceMention, isNameToken: TokenTest): boolean {
+  const { place, tokens, coverage } = mention;
+  if (tokens.some(isNameToken)) return coverage >= (isNotablePlace(place) ? 0.5 : 1);
+  return isNotablePlace(place) && coverage === 1 && tokens.length > 1;
+}
+
+function hasTokenIndex({ startIndex, tokens }: PlaceMention, index: number): boolean {
+  return index >= startIndex && index < startIndex + tokens.length;
+}
+
+/** Of mentions that share words, keeps the longest, and then the most prominent. */
+function selectBestMentions(mentions: PlaceMention[]): PlaceMention[] {
+  const rankedMentions = mentions.toSorted(
+    (first, second) =>
+      second.tokens.length - first.tokens.length ||
+      second.place.prominence - first.place.prominence,
+  );
+  const selectedMentions: PlaceMention[] = [];
+  for (const mention of rankedMentions) {
+    const isRedundant = selectedMentions.some(
+      (other) =>
+        other.place.id === mention.place.id ||
+        hasTokenIndex(other, mention.startIndex) ||
+        hasTokenIndex(mention, other.startIndex),
+    );
+    if (!isRedundant) selectedMentions.push(mention);
+  }
+  return selectedMentions.slice(0, MAX_NAMED_PLACE_COUNT);
+}
+
+/** Splits a question into the places of `city` that it names, best first, and its other tokens. */
+export async function extractNamedPlaces(
+  database: Database,
+  city: CityRow,
+  questionTokens: Token[],
+): Promise<{ namedPlaces: PlaceRow[]; otherTokens: Token[] }> {
+  const isDistinctive = createDistinctiveTokenTest(city);
+  function isNameToken(token: Token): boolean {
+    return isDistinctive(token) && !isTokenIn(token, ALL_KEYWORDS);
+  }
+  const tokens = await addCorrections(database, questionTokens, isNameToken);
+  const places = await findPlaceRowsByWords(database, {
+    cityId: city.id,
+    words: removeStopWords(tokens).flat(),
+    limit: LOOKUP_LIMIT,
+  });
+  const mentions = selectBestMentions(
+    findPlaceMentions(tokens, places).filter((mention) =>
+      isConvincingMention(mention, isNameToken),
+    ),
+  );
+  return {
+    namedPlaces: mentions.map(({ place }) => place),
+    otherTokens: questionTokens.filter(
+      (_, index) => !mentions.some((mention) => hasTokenIndex(mention, index)),
+    ),
+  };
+}

@@ -1,0 +1,121 @@
+import { createWordSet } from '../mentions/tokens';
+
+/** A kind of place that a question can ask for. */
+export type PlaceTopic = {
+  /** Search index terms, of which a place needs one: a `#tag`, or a folded word of its name. */
+  terms: string[];
+  keywords: Set<string>;
+};
+
+function defineTopic(terms: string, keywords: string): PlaceTopic {
+  return { terms: terms.split(' '), keywords: createWordSet(keywords) };
+}
+
+export const ANY_PLACE = defineTopic('#landmark #experience #market #restaurant #cafe', '');
+
+export const ANY_FOOD = defineTopic(
+  '#restaurant',
+  `restaurant eat eating food lunch dinner supper dine dining meal hungry snack bite cuisine
+   مطعم مطاعم اكل ناكل طعام غداء عشاء اتغدى نتغدى اتعشى نتعشى وجبة جائع جوعان ماكولات`,
+);
+
+export const FOOD_TOPICS = [
+  defineTopic(
+    '#cafe',
+    `cafe coffee espresso cappuccino latte tea
+     مقهى مقاهي مقاه قهوة كافيه كوفي شاي`,
+  ),
+  defineTopic('#breakfast #brunch #cafe #bakery', 'breakfast brunch فطور افطار افطر نفطر'),
+  defineTopic('#cream gelateria', 'gelato gelateria cream icecream ايس ايسكريم بوظة مثلجات جيلاتو'),
+  defineTopic(
+    '#cake #dessert #pastry #bakery #cream',
+    'cake dessert pastry pastries bakery sweet حلويات حلوى كعك مخبز معجنات',
+  ),
+  defineTopic('#pizza pizza pizzeria', 'pizza pizzeria بيتزا'),
+  defineTopic('#pasta #italian', 'pasta carbonara معكرونة مكرونة باستا'),
+  defineTopic('#burger burger', 'burger hamburger برجر برغر'),
+  defineTopic('#sushi sushi', 'sushi سوشي'),
+  defineTopic('#ramen #noodle ramen', 'ramen noodle رامن نودلز'),
+  defineTopic('#kebab #shawarma kebab كباب شاورما', 'kebab doner shawarma كباب شاورما'),
+  defineTopic('#falafel falafel فلافل', 'falafel فلافل طعمية'),
+  defineTopic('#koshary koshary koshari كشري', 'koshary koshari kushari كشري'),
+  defineTopic('#seafood #fish اسماك', 'seafood fish سمك اسماك بحرية'),
+  defineTopic('#steak #grill #barbecue', 'steak steakhouse grill barbecue مشويات مشاوي ستيك'),
+  defineTopic('#sandwich', 'sandwich ساندويتش سندويش شطيرة شطائر'),
+];
+
+export const DIETS = [
+  defineTopic('#vegetarian #vegan', 'vegetarian veggie meatless نباتي نباتيين'),
+  defineTopic('#vegan', 'vegan فيغان فيجان'),
+  defineTopic('#halal halal', 'halal حلال'),
+  defineTopic('#kosher', 'kosher كوشر'),
+  defineTopic('#gluten', 'gluten coeliac celiac غلوتين جلوتين'),
+];
+
+export const CUISINES = [
+  defineTopic('#italian', 'italian ايطالي'),
+  defineTopic('#egyptian', 'egyptian مصري'),
+  defineTopic('#lebanese #syrian', 'lebanese syrian لبناني سوري شامي'),
+  defineTopic('#arab #arabic #eastern #lebanese #syrian #egyptian', 'arab arabic عربي'),
+  defineTopic('#turkish', 'turkish تركي'),
+  defineTopic('#greek', 'greek يوناني'),
+  defineTopic('#french', 'french فرنسي'),
+  defineTopic('#german', 'german الماني'),
+  defineTopic('#spanish #tapas', 'spanish tapas اسباني'),
+  defineTopic('#mexican', 'mexican مكسيكي'),
+  defineTopic('#indian', 'indian هندي'),
+  defineTopic('#chinese', 'chinese صيني'),
+  defineTopic('#japanese #sushi', 'japanese ياباني'),
+  defineTopic('#korean', 'korean كوري'),
+  defineTopic('#thai', 'thai تايلاندي تايلندي'),
+  defineTopic('#vietnamese', 'vietnamese فيتنامي'),
+  defineTopic('#asian #chinese #japanese #korean #thai #vietnamese', 'asian اسيوي'),
+];
+
+export const ANY_SIGHT = defineTopic(
+  '#landmark #experience',
+  `sight sightseeing attraction landmark highlight detour
+   معالم معلم مزارات سياحي`,
+);
+
+export const SIGHT_TOPICS = [
+  defineTopic('#museum', 'museum متحف متاحف'),
+  defineTopic('#gallery #museum', 'art gallery galleries painting فن فنون معرض معارض لوحات'),
+  defineTopic('#market', 'market bazaar souk souq shopping souvenir سوق اسواق تسوق اتسوق هدايا'),
+  defineTopic('#park #garden', 'park garden picnic حديقة حدائق منتزه متنزه'),
+  defineTopic('#viewpoint', 'view viewpoint panorama sunset اطلالة منظر مطل غروب'),
+  defineTopic('#theatre', 'theatre theater opera مسرح مسارح اوبرا'),
+  defineTopic('#zoo #aquarium', 'zoo aquarium animal حيوان حيوانات'),
+  defineTopic('#castle #palace #fort', 'castle palace fortress citadel قلعة قلاع قصر قصور'),
+  defineTopic('#archaeological #ruins', 'ruin ancient archaeological اثار اثري اطلال'),
+  defineTopic('#monument #memorial', 'monument memorial statue نصب تمثال تماثيل'),
+  defineTopic('#fountain', 'fountain نافورة نوافير'),
+  defineTopic('#square', 'square ساحة ساحات ميدان ميادين'),
+  defineTopic('#beach', 'beach شاطئ شواطئ'),
+];
+
+export const ANY_WORSHIP = defineTopic('#worship', 'worship temple shrine عبادة معبد معابد');
+
+/** Places carry no religion, so their names tell them apart. */
+export const WORSHIP_TOPICS = [
+  defineTopic(
+    'mosque masjid moschea moschee mosquee mezquita camii مسجد جامع',
+    'mosque masjid مسجد مساجد جامع جوامع صلاة',
+  ),
+  defineTopic(
+    'church cathedral basilica chiesa eglise iglesia kirche dom كنيسه كاتدراييه',
+    'church cathedral basilica كنيسة كنائس كاتدرائية',
+  ),
+  defineTopic('synagogue synagoge sinagoga كنيس', 'synagogue كنيس'),
+];
+
+export const PLACE_TOPICS = [
+  ANY_FOOD,
+  ANY_SIGHT,
+  ANY_WORSHIP,
+  ...FOOD_TOPICS,
+  ...DIETS,
+  ...CUISINES,
+  ...SIGHT_TOPICS,
+  ...WORSHIP_TOPICS,
+];

@@ -1,0 +1,97 @@
+import { type AskRequest, MAX_QUESTION_LENGTH } from '@contract/ask';
+
+import { extractNamedPlaces } from './namedPlaces';
+import { DIETS } from './placeTopics';
+import { type QuestionIntent, readIntent } from './questionIntent';
+import { AMENITY_KEYWORDS, WEEKDAY_KEYWORDS } from './questionKeywords';
+import type { CityRow } from '../cities/cityTables';
+import type { Database } from '../database/database';
+import { createNotFoundError } from '../http/httpError';
+import { removeStopWords } from '../mentions/commonWords';
+import { createWordSet, hasTokenIn, isTokenIn, type Token, tokenizeText } from '../mentions/tokens';
+import { findPlaceRows } from '../places/placeRepository';
+import type { PlaceRow } from '../places/placeTables';
+
+const MAX_EARLIER_PLACE_COUNT = 4;
+
+/** Words that narrow a search without saying what it is for. */
+const REFINEMENT_KEYWORDS = [
+  ...DIETS.map(({ keywords }) => keywords),
+  ...Object.values(AMENITY_KEYWORDS),
+  ...WEEKDAY_KEYWORDS,
+];
+
+/** Words with which a question that has no keyword starts a new topic: "what should I see?" */
+const SIGHTSEEING_VERBS = createWordSet('see visit do ازور نزور زيارة ارى اشاهد افعل');
+
+export type QuestionAnalysis = {
+  intent: QuestionIntent;
+  /** The places that the question names, carries or points at. */
+  subjects: PlaceRow[];
+  /** The places of the latest answer that had any. */
+  earlierPlaces: PlaceRow[];
+};
+
+/** "Any vegan ones?" and "what about tomorrow?" only refine the question before them. */
+function isRefinement(tokens: Token[]): boolean {
+  return (
+    !hasTokenIn(tokens, SIGHTSEEING_VERBS) &&
+    removeStopWords(tokens).every((token) =>
+      REFINEMENT_KEYWORDS.some((words) => isTokenIn(token, words)),
+    )
+  );
+}
+
+async function findContextPlaces(
+  database: Database,
+  { placeId, history }: AskRequest,
+): Promise<{ carriedPlace?: PlaceRow; earlierPlaces: PlaceRow[] }> {
+  const earlierIds = history.findLast(({ placeRefs }) => placeRefs?.length)?.placeRefs ?? [];
+  const rowsById = await findPlaceRows(database, placeId ? [placeId, ...earlierIds] : earlierIds);
+  if (placeId && !rowsById.has(placeId)) throw createNotFoundError('placeId', placeId, 'place');
+  return {
+    carriedPlace: placeId ? rowsById.get(placeId) : undefined,
+    earlierPlaces: earlierIds
+      .flatMap((id) => rowsById.get(id) ?? [])
+      .slice(0, MAX_EARLIER_PLACE_COUNT),
+  };
+}
+
+/** Reads a question in the light of its conversation. */
+export async function analyzeQuestion(
+  database: Database,
+  city: CityRow,
+  request: AskRequest,
+  currentWeekday: number,
+): Promise<QuestionAnalysis> {
+  const [{ namedPlaces, otherTokens }, { carriedPlace, earlierPlaces }] = await Promise.all([
+    extractNamedPlaces(database, city, tokenizeText(request.text)),
+    findContextPlaces(database, request),
+  ]);
+  const intent = readIntent(otherTokens, currentWeekday);
+  const subjects = carriedPlace ? [...namedPlaces, carriedPlace] : namedPlaces;
+  if (subjects.length === 0 && intent.refersToEarlierPlace) {
+    return { intent, subjects: earlierPlaces.slice(0, 1), earlierPlaces };
+  }
+
+  const refinedQuestion = request.history
+    .filter(({ role }) => role === 'user')
+    .map(({ text }) => tokenizeText(text.slice(0, MAX_QUESTION_LENGTH)))
+    .findLast((tokens) => !isRefinement(tokens));
+  const isAboutSubject = subjects.length > 0 && !intent.asksNearby;
+  if (!refinedQuestion || isAboutSubject || !isRefinement(otherTokens)) {
+    return { intent, subjects, earlierPlaces };
+  }
+
+  const refined = await extractNamedPlaces(database, city, refinedQuestion);
+  const combinedIntent = readIntent([...refined.otherTokens, ...otherTokens], currentWeekday);
+  return {
+    intent: {
+      ...combinedIntent,
+      asksNearUser: subjects.length === 0 && combinedIntent.asksNearUser,
+      dayOffsets: intent.dayOffsets.length > 0 ? intent.dayOffsets : combinedIntent.dayOffsets,
+    },
+    subjects: subjects.length > 0 ? subjects : refined.namedPlaces,
+    earlierPlaces,
+  };
+}
