@@ -1,0 +1,80 @@
+import { mkdtemp, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import arabicData from '@tesseract.js-data/ara';
+import englishData from '@tesseract.js-data/eng';
+import sharp from 'sharp';
+import { createWorker, type Line, OEM, PSM } from 'tesseract.js';
+
+const IMAGE_SIDE_PIXELS = 1000;
+const MIN_WORD_CONFIDENCE = 55;
+
+/** Texture is misread as short fragments, so a line needs one longer word with this confidence. */
+const MIN_LINE_CONFIDENCE = 70;
+
+/** Sauvola's local thresholding, which copes with uneven light. */
+const THRESHOLDING_METHOD = '2';
+
+const DIRECTION_MARKS = /[\u200e\u200f]/g;
+
+function readLine({ words }: Line): string {
+  const isText = words.some(
+    ({ text, confidence }) => confidence >= MIN_LINE_CONFIDENCE && /[\p{L}\d]{3}/u.test(text),
+  );
+  const readableWords = words.filter(
+    ({ text, confidence }) => confidence >= MIN_WORD_CONFIDENCE && /[\p{L}\d]/u.test(text),
+  );
+  return isText ? readableWords.map(({ text }) => text).join(' ') : '';
+}
+
+async function runTesseract(image: Buffer, languageDirectory: string): Promise<string> {
+  const worker = await createWorker([englishData.code, arabicData.code], OEM.LSTM_ONLY, {
+    langPath: languageDirectory,
+    cacheMethod: 'none',
+  });
+  try {
+    await worker.setParameters({
+      tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+      thresholding_method: THRESHOLDING_METHOD,
+      user_defined_dpi: '300',
+    });
+    // With `debug`, Tesseract returns its diagnostics instead of printing them.
+    const { data } = await worker.recognize(image, {}, { blocks: true, debug: true });
+    return (data.blocks ?? [])
+      .flatMap((block) => block.paragraphs)
+      .flatMap((paragraph) => paragraph.lines.map(readLine))
+      .filter(Boolean)
+      .join('\n')
+      .replace(DIRECTION_MARKS, '');
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** Reads English and Arabic text from a photo, whether it is dark on light or light on dark. */
+export async function recognizeText(photo: Buffer): Promise<string> {
+  const positiveImage = await sharp(photo)
+    .resize(IMAGE_SIDE_PIXELS, IMAGE_SIDE_PIXELS, { fit: 'inside' })
+    .greyscale()
+    .normalise()
+    .blur(1)
+    .png()
+    .toBuffer();
+  const negativeImage = await sharp(positiveImage).negate().toBuffer();
+
+  // tesseract.js reads all languages from one directory, but each comes in its own package.
+  const languageDirectory = await mkdtemp(join(tmpdir(), 'rawi-tesseract-'));
+  try {
+    for (const { code, langPath } of [englishData, arabicData]) {
+      const fileName = `${code}.traineddata.gz`;
+      await symlink(join(langPath, fileName), join(languageDirectory, fileName));
+    }
+    const [positiveText, negativeText] = await Promise.all(
+      [positiveImage, negativeImage].map((image) => runTesseract(image, languageDirectory)),
+    );
+    return negativeText.length > positiveText.length ? negativeText : positiveText;
+  } finally {
+    await rm(languageDirectory, { recursive: true });
+  }
+}
