@@ -36,21 +36,25 @@ function unfoldLines(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Returns the properties of each VEVENT, without those of nested components such as VALARM. */
+/**
+ * Returns the properties of each VEVENT, without those of nested components such as VALARM. An event
+ * counts from its BEGIN line, because some exports omit END:VEVENT.
+ */
 function splitEvents(lines: string[]): string[] {
-  const events: string[] = [];
+  const events: string[][] = [];
   const componentStack: string[][] = [];
   for (const line of lines) {
     if (line.startsWith('BEGIN:')) {
-      componentStack.push([]);
+      const properties: string[] = [];
+      componentStack.push(properties);
+      if (line.toUpperCase() === 'BEGIN:VEVENT') events.push(properties);
     } else if (line.startsWith('END:')) {
-      const properties = componentStack.pop() ?? [];
-      if (line.toUpperCase() === 'END:VEVENT') events.push(properties.join('\n'));
+      componentStack.pop();
     } else {
       componentStack.at(-1)?.push(line);
     }
   }
-  return events;
+  return events.map((properties) => properties.join('\n'));
 }
 
 /** Splits an iCalendar file into events, so that one invalid event does not fail the others. */

@@ -111,6 +111,7 @@ test.each([
   ['LF', (text) => text.replaceAll('\r\n', '\n')],
   ['CR', (text) => text.replaceAll('\r\n', '\r')],
   ['a folded line', (text) => text.replace('SUMMARY:Con', 'SUMMARY:Con\r\n ')],
+  ['no END:VEVENT', (text) => text.replace('END:VEVENT', '')],
   ['a second calendar', (text) => text + formatCalendar()],
   [
     'an alarm',
