@@ -10,7 +10,7 @@ type TestDatabase = { database: Database; databaseUrl: string };
 /** Creates a migrated, empty database that is dropped after the calling test file. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const { databaseUrl, drop } = await createScratchDatabase();
-  const database = createDatabase(databaseUrl, { options: '-c synchronous_commit=off' });
+  const database = createDatabase(databaseUrl, { options: '-c jit=off -c synchronous_commit=off' });
   afterAll(async () => {
     await database.destroy();
     await drop();

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { Pool, type PoolConfig } from 'pg';
 
+import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 /** A connection pool or a transaction. */
@@ -15,11 +16,15 @@ export function createDatabase(databaseUrl: string, poolConfig: PoolConfig = {})
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a query takes longer than any of ours runs.
+    options: '-c jit=off',
     ...poolConfig,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+  });
 }
 
 /** Creates a pool and checks it, so that a wrong address fails at startup with one clear line. */
