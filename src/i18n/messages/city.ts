@@ -1,0 +1,3 @@
+import { defineMessages } from '../messageTypes';
+
+export const cityMessages = defineMessages({ en: {}, ar: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../messageTypes';
+
+export const directionsMessages = defineMessages({ en: {}, ar: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../messageTypes';
+
+export const galleryMessages = defineMessages({ en: {}, ar: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../messageTypes';
+
+export const mapMessages = defineMessages({ en: {}, ar: {} });

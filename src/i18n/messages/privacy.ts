@@ -1,0 +1,3 @@
+import { defineMessages } from '../messageTypes';
+
+export const privacyMessages = defineMessages({ en: {}, ar: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../messageTypes';
+
+export const savedMessages = defineMessages({ en: {}, ar: {} });

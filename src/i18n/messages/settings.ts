@@ -1,0 +1,3 @@
+import { defineMessages } from '../messageTypes';
+
+export const settingsMessages = defineMessages({ en: {}, ar: {} });
