@@ -1,0 +1,7 @@
+import type { PhotoLibrary } from '@/services/photoLibrary';
+
+export type FakePhotoLibrary = PhotoLibrary;
+
+export function createFakePhotoLibrary(): FakePhotoLibrary {
+  return {};
+}

@@ -1,0 +1,3 @@
+export const WALKS_SCHEMA = `
+  SELECT 1;
+`;

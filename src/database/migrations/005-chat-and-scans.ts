@@ -1,0 +1,3 @@
+export const CHAT_AND_SCANS_SCHEMA = `
+  SELECT 1;
+`;

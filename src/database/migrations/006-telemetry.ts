@@ -1,0 +1,3 @@
+export const TELEMETRY_SCHEMA = `
+  SELECT 1;
+`;

@@ -1,0 +1,1 @@
+export type Entitlement = { premium: boolean; productId: string | null; verifiedAt: string };

@@ -1,0 +1,3 @@
+export type Billing = Record<never, never>;
+
+export const storeBilling: Billing = {};

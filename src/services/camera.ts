@@ -1,0 +1,3 @@
+export type Camera = Record<never, never>;
+
+export const expoCamera: Camera = {};

@@ -1,0 +1,3 @@
+export type ImageCache = Record<never, never>;
+
+export const expoImageCache: ImageCache = {};

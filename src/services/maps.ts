@@ -1,0 +1,3 @@
+export type Maps = Record<never, never>;
+
+export const googleMaps: Maps = {};

@@ -1,0 +1,3 @@
+export type PhotoLibrary = Record<never, never>;
+
+export const expoPhotoLibrary: PhotoLibrary = {};

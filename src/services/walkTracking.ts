@@ -1,0 +1,3 @@
+export type WalkTracking = Record<never, never>;
+
+export const expoWalkTracking: WalkTracking = {};
