@@ -1,0 +1,5 @@
+import 'tsx/cjs';
+
+import { baseConfig } from './config/baseConfig';
+
+export default baseConfig;

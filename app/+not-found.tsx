@@ -1,0 +1,1 @@
+export { MissingRouteScreen as default } from '@/components/navigation/MissingRouteScreen';

@@ -1,0 +1,2 @@
+export const browserCamera = {};
+export const browserPhotoLibrary = {};

@@ -1,0 +1,38 @@
+body {
+  background: #03050f;
+}
+
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: hidden;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* A phone mirrors these under a right-to-left layout; a browser does not. */
+html[dir='rtl'] :is([dir='auto'], [dir='ltr']) {
+  direction: rtl;
+}
+
+html[dir='rtl'] :is(.text-left, input, textarea) {
+  text-align: right !important;
+}
+
+html[dir='rtl'] .text-right {
+  text-align: left;
+}
+
+html[dir='rtl']
+  :is(
+    [data-testid='icon-arrow-left'],
+    [data-testid='icon-arrow-right'],
+    [data-testid='icon-chevron-left'],
+    [data-testid='icon-chevron-right'],
+    [data-testid='icon-external-link']
+  ) {
+  transform: scaleX(-1);
+}
