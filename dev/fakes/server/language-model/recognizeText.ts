@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import arabicData from '@tesseract.js-data/ara';
 import englishData from '@tesseract.js-data/eng';
 import sharp from 'sharp';
-import { createWorker, type Line, OEM, PSM } from 'tesseract.js';
+import { createWorker, type Line, OEM, type Page, PSM } from 'tesseract.js';
 
 const IMAGE_SIDE_PIXELS = 1000;
 const MIN_WORD_CONFIDENCE = 55;
@@ -15,6 +15,9 @@ const MIN_LINE_CONFIDENCE = 70;
 
 /** Sauvola's local thresholding, which copes with uneven light. */
 const THRESHOLDING_METHOD = '2';
+
+/** Sparse mode finds text in a street scene, but separates large Arabic letters from their dots. */
+const SEGMENTATION_MODES = [PSM.AUTO, PSM.SPARSE_TEXT];
 
 const DIRECTION_MARKS = /[\u200e\u200f]/g;
 
@@ -28,25 +31,34 @@ function readLine({ words }: Line): string {
   return isText ? readableWords.map(({ text }) => text).join(' ') : '';
 }
 
-async function runTesseract(image: Buffer, languageDirectory: string): Promise<string> {
+function readPage({ blocks }: Page): string {
+  return (blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines.map(readLine))
+    .filter(Boolean)
+    .join('\n')
+    .replace(DIRECTION_MARKS, '');
+}
+
+/** Returns one reading for each of `SEGMENTATION_MODES`. */
+async function runTesseract(image: Buffer, languageDirectory: string): Promise<string[]> {
   const worker = await createWorker([englishData.code, arabicData.code], OEM.LSTM_ONLY, {
     langPath: languageDirectory,
     cacheMethod: 'none',
   });
   try {
-    await worker.setParameters({
-      tessedit_pageseg_mode: PSM.SPARSE_TEXT,
-      thresholding_method: THRESHOLDING_METHOD,
-      user_defined_dpi: '300',
-    });
-    // With `debug`, Tesseract returns its diagnostics instead of printing them.
-    const { data } = await worker.recognize(image, {}, { blocks: true, debug: true });
-    return (data.blocks ?? [])
-      .flatMap((block) => block.paragraphs)
-      .flatMap((paragraph) => paragraph.lines.map(readLine))
-      .filter(Boolean)
-      .join('\n')
-      .replace(DIRECTION_MARKS, '');
+    const readings: string[] = [];
+    for (const mode of SEGMENTATION_MODES) {
+      await worker.setParameters({
+        tessedit_pageseg_mode: mode,
+        thresholding_method: THRESHOLDING_METHOD,
+        user_defined_dpi: '300',
+      });
+      // With `debug`, Tesseract returns its diagnostics instead of printing them.
+      const { data: page } = await worker.recognize(image, {}, { blocks: true, debug: true });
+      readings.push(readPage(page));
+    }
+    return readings;
   } finally {
     await worker.terminate();
   }
@@ -70,10 +82,10 @@ export async function recognizeText(photo: Buffer): Promise<string> {
       const fileName = `${code}.traineddata.gz`;
       await symlink(join(langPath, fileName), join(languageDirectory, fileName));
     }
-    const [positiveText, negativeText] = await Promise.all(
+    const readings = await Promise.all(
       [positiveImage, negativeImage].map((image) => runTesseract(image, languageDirectory)),
     );
-    return negativeText.length > positiveText.length ? negativeText : positiveText;
+    return readings.flat().sort((first, second) => second.length - first.length)[0];
   } finally {
     await rm(languageDirectory, { recursive: true });
   }
