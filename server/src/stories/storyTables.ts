@@ -12,6 +12,8 @@ export type StoryTables = {
   };
   /** One row for each story that a process is generating. */
   story_leases: { story_key: string; owner_id: string; expires_at: Date };
+  /** The valid advice and translations of `generate:content`, so that no run repeats a call. */
+  stored_completions: { request_hash: string; text: string };
 };
 
 export type StoryRow = StoryTables['stories'];

@@ -7,7 +7,7 @@ import { createInvalidOutputError } from '../language-model/languageModelError';
 import { convertToPlainText, parseOutput } from '../language-model/modelOutput';
 import { isWrittenIn, LANGUAGE_NAMES } from '../language-model/outputLanguage';
 import { groupSentences } from '../language-model/sentences';
-import { foldText } from '../text/foldText';
+import { hasUnsourcedYear } from '../language-model/unsourcedYears';
 
 /** About half a minute of speech, which is what Play repeats after Pause. */
 export const MAX_PARAGRAPH_LENGTH = 500;
@@ -16,16 +16,6 @@ const MAX_STORY_LENGTH = 4000;
 const tolerantOutputSchema = z.object({
   paragraphs: z.union([z.string(), z.array(z.string()).transform((items) => items.join('\n'))]),
 });
-
-/** Round years are exempt, since "the 1500s" and "2000 years" reword rather than invent. */
-function hasUnsourcedYear(story: string, sourceText: string): boolean {
-  const sourceNumbers = new Set(sourceText.match(/\p{Nd}+/gu)?.map(foldText));
-  const years = (story.match(/\p{Nd}+/gu) ?? [])
-    .map(foldText)
-    .filter((number) => /^(1\d|20)\d[1-9]$/.test(number));
-  // A source may shorten the end of a range, as in 1901–16.
-  return years.some((year) => !sourceNumbers.has(year) && !sourceNumbers.has(year.slice(2)));
-}
 
 /** Returns the story's paragraphs as plain text, or throws if it is unfit to store. */
 export function parseStoryParagraphs(

@@ -18,6 +18,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       expires_at timestamptz not null
     );
 
+    create table stored_completions (
+      request_hash text collate "C" primary key,
+      text text not null
+    );
+
     create table reports (
       id bigint generated always as identity primary key,
       created_at timestamptz not null default now(),
