@@ -30,7 +30,7 @@ const KIND_RULES: Record<ListingType, KindRule[]> = {
   do: SIGHT_RULES.filter(([, category]) => category !== 'landmark'),
   buy: SIGHT_RULES.filter(([, category]) => category === 'market'),
   eat: [CAFE_RULE],
-  drink: [CAFE_RULE],
+  drink: [CAFE_RULE, [/\b(pub|restaurant)\b/i, 'restaurant', 'pub']],
 };
 
 const DEFAULT_KINDS: Record<ListingType, PlaceKind> = {
@@ -38,7 +38,7 @@ const DEFAULT_KINDS: Record<ListingType, PlaceKind> = {
   do: { category: 'experience', placeType: 'attraction' },
   buy: { category: 'market', placeType: 'shop' },
   eat: { category: 'restaurant', placeType: 'restaurant' },
-  drink: { category: 'restaurant', placeType: 'bar' },
+  drink: { category: 'cafe', placeType: 'bar' },
 };
 
 export function classifyListing(type: ListingType, names: string[]): PlaceKind {

@@ -14,14 +14,19 @@ const LOCAL_SCRIPT_PATTERN =
 /** `alt` holds the local spelling, other names, or both: `龍安寺 Ryōan-ji`. */
 function readNames(
   name: string,
+  cityName: string | undefined,
   alt = '',
 ): Pick<PlaceRecord, 'names' | 'localName'> & { alternateNames: string[] } {
   const localName = LOCAL_SCRIPT_PATTERN.exec(alt)?.[0];
   const otherNames = alt.replace(LOCAL_SCRIPT_PATTERN, ';').split(/[,;()]| or /);
+  // Other sources omit a remark or the city's name: `Cooks Monaco` is `Cooks`.
+  const shortName = name
+    .replace(/ \(.*\)$/, '')
+    .replace(/ (\S+)$/, (suffix, word) => (word === cityName ? '' : suffix));
   return {
     names: { en: name, ar: localName && hasArabicLetter(localName) ? localName : undefined },
     localName,
-    alternateNames: [name.replace(/ \(.*\)$/, ''), ...otherNames]
+    alternateNames: [shortName, ...otherNames]
       .map((otherName) => otherName.trim())
       .filter((otherName) => otherName !== name && /\p{L}{2}/u.test(otherName)),
   };
@@ -38,8 +43,9 @@ export function readListingFields(
   type: ListingType,
   name: string,
   parameters: Map<string, string>,
+  cityName?: string,
 ): ListingFields {
-  const names = readNames(name, convertToPlainText(parameters.get('alt')));
+  const names = readNames(name, cityName, convertToPlainText(parameters.get('alt')));
   return {
     ...names,
     ...classifyListing(type, [name, ...names.alternateNames]),

@@ -29,7 +29,7 @@ const MARKUP_PATTERN = new RegExp(
 const PAGE_REFERENCE_PATTERN =
   /^\((see )?(above|below)\)$|\bsee (above|below)[.)]|\b(listed|described|mentioned) (above|below)|\b(see|in) (the|this|our) .{0,40}\b(section|articles?)\b(?! of)/i;
 
-const convertHtmlToText = compile({ wordwrap: false });
+const convertHtmlToText = compile({ wordwrap: false, limits: { maxDepth: 50 } });
 
 /** Removes comments, footnotes and galleries. */
 export function removeHiddenElements(wikitext: string): string {

@@ -75,6 +75,10 @@ test.each(['{{sleep|name=Hotel', '==Cope==\n{{listing|name=Embassy', '==Events==
   },
 );
 
+test("adds the name without the city's name as an alternate name", () => {
+  expect(readSight('name=Grand Café Rome').alternateNames).toEqual(['Grand Café']);
+});
+
 test('gives two branches on one page different IDs', () => {
   const [first, second] = readRecords(
     `{{eat|name=Chain|${POSITION}}}{{eat|name=Chain|lat=41.8|long=12.5}}`,

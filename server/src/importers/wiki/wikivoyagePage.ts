@@ -97,7 +97,7 @@ export function createListingRecords(
     const namesakeIndex = countByName.get(foldedName) ?? 0;
     countByName.set(foldedName, namesakeIndex + 1);
     const id = `wv-${hashContent([origin, foldedName, namesakeIndex].join('\n'))}`;
-    const fields = readListingFields(type, name, parameters);
+    const fields = readListingFields(type, name, parameters, city?.name);
     const location = locateListing(fields.position, city);
 
     if (isEvent) {
