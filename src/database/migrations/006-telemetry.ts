@@ -1,3 +1,3 @@
 export const TELEMETRY_SCHEMA = `
-  SELECT 1;
+  CREATE TABLE usage_counts (name TEXT PRIMARY KEY, count INTEGER NOT NULL);
 `;
