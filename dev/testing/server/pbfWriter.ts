@@ -121,7 +121,7 @@ function* encodeDataBlobs<Element extends Tagged>(
       writeGroup(message, sortedElements.slice(start, start + ELEMENTS_PER_BLOCK), indexString),
     );
     const stringTable = encodeMessage((message) => {
-      for (const text of indexByString.keys()) message.writeStringField(1, text);
+      for (const text of indexByString.keys()) message.writeBytesField(1, Buffer.from(text));
     });
     const block = encodeMessage((message) => {
       message.writeBytesField(1, stringTable);

@@ -32,6 +32,11 @@ function describeFirstIssue({ issues }: z.ZodError): [FieldPath, string] {
   return [issues[0].path, issues[0].message];
 }
 
+function describeMissingValue({ input }: { input: unknown }): string | undefined {
+  if (input === null) return 'must not be empty';
+  return input === undefined ? 'is required' : undefined;
+}
+
 function convertDocument(document: Document, filePath: string): unknown {
   try {
     return document.toJS() ?? {};
@@ -46,6 +51,7 @@ export function parseGuideFile(filePath: string, text: string): GuideFile {
   const document = parseDocument(text.replace(/\r\n?/g, '\n').normalize(), {
     lineCounter,
     schema: 'failsafe',
+    customTags: ['null'],
     prettyErrors: false,
   });
   const formatLocation = (offset: number): string =>
@@ -58,7 +64,7 @@ export function parseGuideFile(filePath: string, text: string): GuideFile {
   const [syntaxError] = document.errors;
   if (syntaxError) throw new Error(`${formatLocation(syntaxError.pos[0])}: ${syntaxError.message}`);
   const result = guideSchema.safeParse(convertDocument(document, filePath), {
-    error: ({ input }) => (input === undefined ? 'is required' : undefined),
+    error: describeMissingValue,
   });
   if (!result.success) throw createError(...describeFirstIssue(result.error));
 

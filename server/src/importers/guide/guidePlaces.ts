@@ -3,6 +3,7 @@ import type { GuidePlace } from './guideSchema';
 import type { Database } from '../../database/database';
 import { findPlaceRows } from '../../places/placeRepository';
 import type { Localized, PlaceText } from '../../places/placeTables';
+import { getPosition } from '../../search/geography';
 import { countSkipped, type ImportSummary } from '../importSummary';
 import { mapLanguages } from '../place-records/mergeTexts';
 import type { PlaceRecord } from '../place-records/placeRecord';
@@ -30,14 +31,13 @@ function convertTexts(place: GuidePlace): Localized<PlaceText> | undefined {
 }
 
 function convertPlace(guide: GuideFile, place: GuidePlace): PlaceRecord {
-  const { lat, lng } = place;
   return {
     sourceKind: guide.sourceKind,
     id: place.id,
     source: guide.source,
     origin: getOrigin(guide),
     cityId: guide.city,
-    position: lat === undefined || lng === undefined ? undefined : { lat, lng },
+    position: getPosition(place),
     category: place.category,
     placeType: place.type,
     localName: place.localName,

@@ -1,3 +1,5 @@
+import { calculateDistanceMeters } from '@contract/distance';
+
 import { saveGuideCityPage } from './guideCityPage';
 import { type GuideFile, readGuideFile } from './guideFile';
 import { saveGuidePlaces } from './guidePlaces';
@@ -5,10 +7,28 @@ import { saveGuideWalks } from './guideWalks';
 import { findCityRow } from '../../cities/cityRepository';
 import type { Database } from '../../database/database';
 import type { RoutePlanner } from '../../routing/routePlanner';
+import { getPosition } from '../../search/geography';
 import { createImportSummary, type ImportSummary } from '../importSummary';
 import { runImport } from '../place-records/runImport';
 
 export type GuideSummaries = { places: ImportSummary; walks: ImportSummary };
+
+/** Allows for day trips, and rejects swapped coordinates and the ID of a namesake city. */
+const MAX_CITY_DISTANCE_KILOMETERS = 200;
+
+async function assertValidCity(database: Database, guide: GuideFile): Promise<void> {
+  const city = await findCityRow(database, guide.city);
+  if (!city)
+    throw guide.createError(['city'], `the gazetteer has no city with the ID ${guide.city}`);
+  guide.places.forEach((place, index) => {
+    const kilometers = Math.round(calculateDistanceMeters(city, getPosition(place) ?? city) / 1000);
+    if (kilometers <= MAX_CITY_DISTANCE_KILOMETERS) return;
+    throw guide.createError(
+      ['places', index, 'lat'],
+      `lat and lng must be within ${MAX_CITY_DISTANCE_KILOMETERS} km of ${city.name}, received ${kilometers} km`,
+    );
+  });
+}
 
 async function readGuideFiles(filePaths: string[]): Promise<GuideFile[]> {
   const guides: GuideFile[] = [];
@@ -25,7 +45,8 @@ async function readGuideFiles(filePaths: string[]): Promise<GuideFile[]> {
     }
     guides.push(guide);
   }
-  return guides;
+  // A model-written guide comes first, so that the operator's can correct its places.
+  return guides.sort((first, second) => Number(second.modelWritten) - Number(first.modelWritten));
 }
 
 /** Imports guide files in one transaction. Each replaces the previous guide of its city. */
@@ -37,9 +58,7 @@ export async function importGuides(
   return runImport(database, async (transaction) => {
     const summaries = { places: createImportSummary(), walks: createImportSummary() };
     for (const guide of guides) {
-      if (!(await findCityRow(transaction, guide.city))) {
-        throw guide.createError(['city'], `the gazetteer has no city with the ID ${guide.city}`);
-      }
+      await assertValidCity(transaction, guide);
       await saveGuideCityPage(transaction, guide);
       await saveGuidePlaces(transaction, guide, summaries.places);
     }

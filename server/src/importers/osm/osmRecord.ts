@@ -14,7 +14,7 @@ export function convertElement(
   kind: PlaceKind,
   findNearbyFacilities: FacilityFinder,
 ): PlaceRecord | { skipReason: string } {
-  const closureReason = findClosureReason(tags);
+  const closureReason = findClosureReason(tags, kind);
   if (closureReason) return { skipReason: closureReason };
   const names = readNames(tags);
   if (!names) return { skipReason: 'no usable name' };

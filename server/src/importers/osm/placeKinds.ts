@@ -1,5 +1,6 @@
 import type { PlaceCategory } from '@contract/places';
 
+import { countTranslatedNames } from './names';
 import type { Tags } from './pbf/primitiveBlock';
 
 export type PlaceKind = { category: PlaceCategory; placeType: string; baseProminence: number };
@@ -20,7 +21,7 @@ const KIND_RULES: KindRule[] = [
   { key: 'amenity', values: 'restaurant food_court', category: 'restaurant', baseProminence: 100 },
   { key: 'amenity', values: 'fast_food pub biergarten', category: 'restaurant', baseProminence: 60 },
   { key: 'amenity', values: 'cafe ice_cream', category: 'cafe', baseProminence: 100 },
-  { key: 'amenity', values: 'bar', category: 'cafe', baseProminence: 50 },
+  { key: 'amenity', values: 'bar', category: 'restaurant', baseProminence: 60, requiresNotability: true },
   { key: 'amenity', values: 'marketplace', category: 'market', baseProminence: 220 },
   { key: 'tourism', values: 'museum', category: 'landmark', baseProminence: 260 },
   { key: 'tourism', values: 'zoo aquarium theme_park', category: 'experience', baseProminence: 260 },
@@ -59,38 +60,72 @@ const HISTORIC_SITE: PlaceKind = {
   baseProminence: 90,
 };
 
-/** An object can be a place only if it has one of these keys. */
-export const PLACE_KEYS = [...new Set(KIND_RULES.map(({ key }) => key))];
+const KNOWN_BUILDING: PlaceKind = {
+  category: 'landmark',
+  placeType: 'building',
+  baseProminence: 40,
+};
 
-const CLOSURE_KEYS = ['disused', 'abandoned', 'demolished', 'razed', 'closed', 'proposed'];
+/** A building with no other tag of interest is a sight if it has this many translated names. */
+const MIN_BUILDING_NAME_COUNT = 5;
+const BUILDING_USE_KEYS = ['amenity', 'office', 'shop', 'leisure'];
+const LODGING_VALUES = ['hotel', 'hostel', 'guest_house', 'apartment', 'motel'];
+const TYPE_BY_RELIGION = new Map([
+  ['christian', 'church'],
+  ['muslim', 'mosque'],
+  ['jewish', 'synagogue'],
+  ['buddhist', 'temple'],
+  ['hindu', 'temple'],
+  ['shinto', 'shrine'],
+]);
+const ABSENCE_KEYS = ['demolished', 'razed', 'proposed'];
+const CLOSURE_KEYS = ['disused', 'abandoned', 'closed'];
 
+/** Even minor statues have a Wikidata ID, so an ID alone suffices only for a park or a square. */
 function isNotable(tags: Tags): boolean {
-  return Boolean(
-    tags.wikipedia ||
-    tags.tourism === 'attraction' ||
-    (tags.wikidata && (tags.leisure || tags.place || tags['name:en'])),
+  if (LODGING_VALUES.includes(tags.tourism ?? '')) return false;
+  if (tags.wikipedia || tags.tourism === 'attraction') return true;
+  return Boolean(tags.wikidata && (tags.leisure || tags.place || tags['name:en']));
+}
+
+function isKnownBuilding(tags: Tags): boolean {
+  return (
+    Boolean(tags.building && tags.wikidata) &&
+    !BUILDING_USE_KEYS.some((key) => tags[key]) &&
+    countTranslatedNames(tags) >= MIN_BUILDING_NAME_COUNT
   );
+}
+
+/** Search matches the words of a type, and people search for a mosque, not a place of worship. */
+function refinePlaceType(placeType: string, { religion = '' }: Tags): string {
+  return placeType === 'place_of_worship'
+    ? (TYPE_BY_RELIGION.get(religion) ?? placeType)
+    : placeType;
 }
 
 export function findPlaceKind(tags: Tags): PlaceKind | undefined {
   for (const { key, values, category, baseProminence, requiresNotability } of KIND_MATCHERS) {
     const placeType = tags[key];
     if (placeType && values.has(placeType) && (!requiresNotability || isNotable(tags))) {
-      return { category, placeType, baseProminence };
+      return { category, placeType: refinePlaceType(placeType, tags), baseProminence };
     }
   }
   // An `attraction` tag marks one ride or enclosure inside a theme park or zoo.
   if (tags.tourism === 'attraction' && (!tags.attraction || tags.wikidata)) return ATTRACTION;
-  return tags.historic && tags.wikipedia && !tags.highway && !tags.tourism
-    ? HISTORIC_SITE
-    : undefined;
+  // A street or a scattered group of sites has no one position to visit.
+  if (tags.tourism || tags.highway || tags.type === 'site') return undefined;
+  if (tags.historic && tags.wikipedia) return HISTORIC_SITE;
+  return isKnownBuilding(tags) ? KNOWN_BUILDING : undefined;
 }
 
 /** Returns why a place with these tags cannot be visited, if so. */
-export function findClosureReason(tags: Tags): string | undefined {
-  const isSight = Boolean(tags.historic || tags.tourism === 'attraction');
-  // Ruins are abandoned by nature, and a well-known building is seen from outside.
-  if (!isSight && CLOSURE_KEYS.some((key) => tags[key] === 'yes')) return 'disused';
-  const isPrivate = tags.access === 'private' || tags.access === 'no' || tags.access === 'members';
-  return isPrivate && !(isSight && tags.wikidata) ? 'private' : undefined;
+export function findClosureReason(
+  tags: Tags,
+  { category, placeType }: PlaceKind,
+): string | undefined {
+  if (ABSENCE_KEYS.some((key) => tags[key] === 'yes')) return 'demolished or not yet built';
+  // A documented building or ruin is worth seeing from outside.
+  if (category === 'landmark' && placeType !== 'museum' && tags.wikidata) return undefined;
+  if (CLOSURE_KEYS.some((key) => tags[key] === 'yes')) return 'disused';
+  return ['private', 'no', 'members'].includes(tags.access ?? '') ? 'private' : undefined;
 }

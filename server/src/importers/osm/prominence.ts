@@ -12,6 +12,11 @@ const USUAL_LANGUAGE_COUNT = 2;
 const POINTS_PER_LANGUAGE_DOUBLING = 75;
 const MAX_LANGUAGE_POINTS = 400;
 
+/** Of the objects that refer to one article, the one that has its title is the main one. */
+function isArticleSubject({ localName, wikipediaTitles = [] }: PlaceRecord): boolean {
+  return wikipediaTitles.some((title) => title.includes(`:${localName}`));
+}
+
 function listSightSignals(tags: Tags, record: PlaceRecord): Signal[] {
   // Mappers translate the names of the sights that foreigners know: the best sign of fame in the data.
   const extraLanguageCount = Math.max(0, countTranslatedNames(tags) - USUAL_LANGUAGE_COUNT);
@@ -24,7 +29,9 @@ function listSightSignals(tags: Tags, record: PlaceRecord): Signal[] {
     [tags.tourism === 'attraction' && (isDocumented ?? record.website), 90],
     [tags.heritage, 20],
     [tags.heritage === '1' || tags['ref:whc'], 70],
-    [tags.building === 'cathedral' || tags.building === 'basilica', 70],
+    [tags.building === 'cathedral' || tags.building === 'basilica', 35],
+    [tags.landmark && isDocumented, 30],
+    [isArticleSubject(record), 10],
     [tags.wikimedia_commons ?? record.imageName, 20],
     [tags.fee, 15],
     [record.website, 20],

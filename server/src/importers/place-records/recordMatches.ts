@@ -37,7 +37,11 @@ function isDuplicate({ first, second, distanceMeters }: RecordMatch, isByName: b
   if (isEatery(first) !== isEatery(second)) return false;
   if (isByName && foldMainName(first) !== foldMainName(second)) return false;
   const { eatery, sightByName, sightByReference } = MAX_DUPLICATE_METERS;
-  if (isEatery(first)) return distanceMeters <= eatery;
+  if (isEatery(first)) {
+    const haveDifferentAddresses =
+      first.address && second.address && first.address !== second.address;
+    return distanceMeters <= eatery && !haveDifferentAddresses;
+  }
   return distanceMeters <= (isByName ? sightByName : sightByReference);
 }
 

@@ -41,7 +41,7 @@ async function readBytes(handle: FileHandle, { offset, length }: BlobLocation): 
   return buffer;
 }
 
-async function readBlock(handle: FileHandle, location: BlobLocation): Promise<Uint8Array> {
+export async function readBlock(handle: FileHandle, location: BlobLocation): Promise<Uint8Array> {
   const { raw, zlibData } = new Pbf(await readBytes(handle, location)).readFields(
     (field, blob: { raw?: Uint8Array; zlibData?: Uint8Array }, reader) => {
       if (field === BLOB_FIELDS.raw) blob.raw = reader.readBytes();
