@@ -12,7 +12,6 @@ export const savedMessages = defineMessages({
       title: 'Save to a collection',
       createAndSave: 'Create and save',
       added: 'Saved to %{name}',
-      view: 'View',
     },
     name: {
       label: 'Collection name',
@@ -68,7 +67,6 @@ export const savedMessages = defineMessages({
       title: 'الحفظ في مجموعة',
       createAndSave: 'إنشاء وحفظ',
       added: 'حُفظ في %{name}',
-      view: 'عرض',
     },
     name: {
       label: 'اسم المجموعة',

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { formatMessage } from '@/i18n/formatMessage';
+
+import { CollectionSection } from './CollectionSection';
+import { NewCollectionButton } from './NewCollectionButton';
+import { RecentSearchSection } from './RecentSearchSection';
+import { TabPage } from '../navigation/TabPage';
+import { FLOATING_STORY_BAR_CLEARANCE, FloatingStoryBar } from '../story/FloatingStoryBar';
+
+export function SavedScreen(): ReactNode {
+  return (
+    <TabPage title={formatMessage('common.tabs.saved')} actions={<NewCollectionButton />}>
+      <ScrollView>
+        <View className="px-margin" style={{ paddingBottom: FLOATING_STORY_BAR_CLEARANCE }}>
+          <CollectionSection />
+          <RecentSearchSection />
+        </View>
+      </ScrollView>
+      <FloatingStoryBar />
+    </TabPage>
+  );
+}
