@@ -1,3 +1,9 @@
-export type ImageCache = Record<never, never>;
+import { Image } from 'expo-image';
 
-export const expoImageCache: ImageCache = {};
+export type ImageCache = { clearImages: () => Promise<void> };
+
+export const expoImageCache: ImageCache = {
+  async clearImages() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};

@@ -1,7 +1,13 @@
 import type { ImageCache } from '@/services/imageCache';
 
-export type FakeImageCache = ImageCache;
+export type FakeImageCache = ImageCache & { clearCount: number };
 
 export function createFakeImageCache(): FakeImageCache {
-  return {};
+  const imageCache: FakeImageCache = {
+    clearCount: 0,
+    async clearImages() {
+      imageCache.clearCount += 1;
+    },
+  };
+  return imageCache;
 }

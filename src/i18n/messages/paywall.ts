@@ -1,3 +1,82 @@
 import { defineMessages } from '../messageTypes';
 
-export const paywallMessages = defineMessages({ en: {}, ar: {} });
+export const paywallMessages = defineMessages({
+  en: {
+    name: 'Rawi Premium',
+    headlines: {
+      general: 'The whole city, told to you',
+      story: 'Hear every story',
+      questions: 'Keep asking',
+      scans: 'Keep scanning',
+      owned: 'You have Premium',
+    },
+    summaries: {
+      general: 'One purchase opens all of Rawi, in every city.',
+      story: 'Your first story in each city is free. Premium opens the rest.',
+      questions: "You've used today's free questions. They come back at midnight.",
+      scans: "You've used today's free scans. They come back at midnight.",
+      owned: 'Everything is open, in every city. Thank you.',
+    },
+    benefits: {
+      stories: 'Every story, read aloud',
+      storiesFree: 'Instead of one in each city',
+      questions: 'Unlimited questions',
+      scans: 'Unlimited scans',
+      dailyFree: 'Instead of %{limit} a day',
+    },
+    terms: 'Pay once. No subscription, no account.',
+    buy: 'Buy for %{price}',
+    loadingPrice: 'Getting the price',
+    continue: 'Continue',
+    restore: 'Restore purchases',
+    purchased: 'Premium is yours. Enjoy the city.',
+    restored: 'Premium is restored.',
+    nothingToRestore: 'This store account has no Rawi purchase.',
+    failures: {
+      cancelled: 'Cancelled. Nothing has changed.',
+      pending: 'Your payment is pending. Premium opens as soon as the store confirms it.',
+      refused: "The store didn't accept the purchase. Check your payment settings.",
+      unreachable: "Couldn't reach the store. Check your connection and try again.",
+      notOffered: "The store isn't offering Premium right now.",
+    },
+  },
+  ar: {
+    name: 'راوي بريميوم',
+    headlines: {
+      general: 'المدينة كلها تُروى لك',
+      story: 'اسمع كل الحكايات',
+      questions: 'اسأل بلا حدود',
+      scans: 'صوّر بلا حدود',
+      owned: 'لديك بريميوم',
+    },
+    summaries: {
+      general: 'شراء واحد يفتح لك كل مزايا راوي، في كل المدن.',
+      story: 'حكايتك الأولى في كل مدينة مجانية، وبريميوم يفتح لك البقية.',
+      questions: 'استخدمت أسئلة اليوم المجانية، وتتجدّد عند منتصف الليل.',
+      scans: 'استخدمت صور اليوم المجانية، وتتجدّد عند منتصف الليل.',
+      owned: 'كل المزايا متاحة لك في كل المدن. شكرًا لك.',
+    },
+    benefits: {
+      stories: 'كل الحكايات مسموعة',
+      storiesFree: 'بدلًا من حكاية واحدة في كل مدينة',
+      questions: 'أسئلة بلا حدود',
+      scans: 'قراءة اللوحات والتذاكر بلا حدود',
+      dailyFree: 'بدلًا من %{limit} في اليوم',
+    },
+    terms: 'تدفع مرة واحدة، بلا اشتراك ولا حساب.',
+    buy: 'اشترِ بسعر %{price}',
+    loadingPrice: 'جارٍ جلب السعر',
+    continue: 'متابعة',
+    restore: 'استعادة المشتريات',
+    purchased: 'أصبح بريميوم لك. استمتع بالمدينة.',
+    restored: 'تمت استعادة بريميوم.',
+    nothingToRestore: 'لا توجد مشتريات من راوي في حساب المتجر هذا.',
+    failures: {
+      cancelled: 'أُلغيت العملية ولم يتغيّر شيء.',
+      pending: 'الدفع قيد الانتظار. يُفعَّل بريميوم فور تأكيد المتجر.',
+      refused: 'لم يقبل المتجر عملية الشراء. راجع إعدادات الدفع.',
+      unreachable: 'تعذّر الوصول إلى المتجر. تحقّق من اتصالك ثم أعد المحاولة.',
+      notOffered: 'بريميوم غير متاح في المتجر حاليًا.',
+    },
+  },
+});
