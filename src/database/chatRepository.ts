@@ -1,7 +1,6 @@
 import type { RequestFailureKind } from '@/api/requestError';
 import type { StartOutcome } from '@/domain/quota';
 import { MAX_HISTORY_MESSAGE_COUNT } from '@contract/ask';
-import type { Language } from '@contract/common';
 
 import type { LocalDatabase } from './localDatabase';
 import { incrementUsedCount, readRemainingCount } from './quotaRepository';
@@ -15,7 +14,6 @@ export type MessageContent = {
   id: string;
   cityId: string;
   text: string;
-  language: Language;
   /** The place that a question is about, or the places that an answer recommends. */
   places: PlaceReference[];
 };
@@ -31,7 +29,7 @@ export type ChatMessage = MessageContent & {
 type MessageRow = Omit<ChatMessage, 'places'> & { placesJson: string };
 
 const SELECT_MESSAGES = `
-  SELECT sequence, id, city_id AS cityId, role, text, language, places_json AS placesJson, status,
+  SELECT sequence, id, city_id AS cityId, role, text, places_json AS placesJson, status,
     failure_kind AS failureKind, created_at AS createdAt
   FROM chat_messages`;
 
@@ -70,14 +68,13 @@ export async function appendMessage(
   message: MessageContent & Pick<ChatMessage, 'role' | 'status'>,
 ): Promise<void> {
   await executor.runStatement(
-    `REPLACE INTO chat_messages (id, city_id, role, text, language, places_json, status, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    `REPLACE INTO chat_messages (id, city_id, role, text, places_json, status, created_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
     [
       message.id,
       message.cityId,
       message.role,
       message.text,
-      message.language,
       JSON.stringify(message.places.map(({ id, name }) => ({ id, name }))),
       message.status,
       new Date().toISOString(),

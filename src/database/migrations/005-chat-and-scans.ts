@@ -6,7 +6,6 @@ export const CHAT_AND_SCANS_SCHEMA = `
     city_id TEXT NOT NULL,
     role TEXT NOT NULL,
     text TEXT NOT NULL,
-    language TEXT NOT NULL,
     places_json TEXT NOT NULL,
     status TEXT NOT NULL,
     failure_kind TEXT,

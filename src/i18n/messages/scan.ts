@@ -1,3 +1,127 @@
 import { defineMessages } from '../messageTypes';
 
-export const scanMessages = defineMessages({ en: {}, ar: {} });
+export const scanMessages = defineMessages({
+  en: {
+    remaining: { one: '1 free scan left today', other: '%{count} free scans left today' },
+    noneRemaining: 'No free scans left today',
+    unlimited: 'Unlimited scans with Premium',
+    kinds: { plaque: 'Plaque', poster: 'Poster', ticket: 'Ticket', other: 'Other' },
+    camera: {
+      hint: 'Point at a plaque, poster or ticket',
+      takePhoto: 'Take photo',
+      pickPhoto: 'Choose from library',
+      torchOn: 'Turn torch on',
+      torchOff: 'Turn torch off',
+      photoFailed: "Couldn't get that photo. Try again.",
+      allow: 'Allow camera',
+    },
+    cameraStates: {
+      undetermined: {
+        title: 'Read the signs around you',
+        description: 'Photograph a plaque, poster or ticket in any language, and Rawi explains it.',
+      },
+      denied: {
+        title: 'The camera is off for Rawi',
+        description: 'Turn it on in Settings, or choose a photo you already have.',
+      },
+      unavailable: {
+        title: "The camera didn't start",
+        description: 'Another app may be using it. Try again, or choose a photo you already have.',
+      },
+    },
+    review: {
+      title: 'Is the text clear?',
+      submit: 'Scan this photo',
+      discard: 'Try another',
+    },
+    result: {
+      title: 'Your scan',
+      photo: 'Your photo',
+      pending: 'Reading your photo…',
+      failed: 'Not read yet',
+      explanation: 'What it means',
+      text: 'Detected text',
+      unreadable: "Couldn't read this — try closer and with more light.",
+      unreadableShort: 'No text found',
+      scanAnother: 'Scan another',
+      missing: 'This scan is no longer on this phone',
+      delete: 'Delete scan',
+      deleteTitle: 'Delete this scan?',
+      deleteMessage: 'Its photo, text and explanation will be removed from your history.',
+    },
+    history: {
+      title: 'Scan history',
+      emptyTitle: 'No scans yet',
+      empty: 'Plaques, posters and tickets that you scan are kept here.',
+      showAll: 'All scans (%{total})',
+      clear: 'Clear scan history',
+      clearTitle: 'Clear scan history?',
+      clearMessage: 'Every scan will be removed, including any that are not read yet.',
+    },
+  },
+  ar: {
+    remaining: {
+      zero: 'نفدت صورك المجانية اليوم',
+      one: 'بقيت لك صورة مجانية واحدة اليوم',
+      two: 'بقيت لك صورتان مجانيتان اليوم',
+      few: 'بقيت لك %{count} صور مجانية اليوم',
+      many: 'بقيت لك %{count} صورة مجانية اليوم',
+      other: 'بقيت لك %{count} صورة مجانية اليوم',
+    },
+    noneRemaining: 'نفدت صورك المجانية اليوم',
+    unlimited: 'صور بلا حدود مع بريميوم',
+    kinds: { plaque: 'لوحة تذكارية', poster: 'ملصق', ticket: 'تذكرة', other: 'نص آخر' },
+    camera: {
+      hint: 'وجّه الكاميرا إلى لوحة أو ملصق أو تذكرة',
+      takePhoto: 'التقاط صورة',
+      pickPhoto: 'اختيار من الصور',
+      torchOn: 'تشغيل الكشاف',
+      torchOff: 'إطفاء الكشاف',
+      photoFailed: 'تعذّر الحصول على الصورة. أعد المحاولة.',
+      allow: 'السماح باستخدام الكاميرا',
+    },
+    cameraStates: {
+      undetermined: {
+        title: 'اقرأ اللافتات من حولك',
+        description: 'صوّر لوحة أو ملصقًا أو تذكرة بأي لغة، ويشرح لك راوي ما فيها.',
+      },
+      denied: {
+        title: 'إذن الكاميرا متوقف لتطبيق راوي',
+        description: 'فعّله من الإعدادات، أو اختر صورة من هاتفك.',
+      },
+      unavailable: {
+        title: 'تعذّر تشغيل الكاميرا',
+        description: 'ربما يستخدمها تطبيق آخر. أعد المحاولة، أو اختر صورة من هاتفك.',
+      },
+    },
+    review: {
+      title: 'هل النص واضح؟',
+      submit: 'اقرأ هذه الصورة',
+      discard: 'صورة أخرى',
+    },
+    result: {
+      title: 'قراءة الصورة',
+      photo: 'صورتك',
+      pending: 'جارٍ قراءة الصورة…',
+      failed: 'لم تُقرأ بعد',
+      explanation: 'الشرح',
+      text: 'النص في الصورة',
+      unreadable: 'تعذّرت القراءة — اقترب أكثر وجرّب في إضاءة أفضل.',
+      unreadableShort: 'لم نجد نصًا',
+      scanAnother: 'صورة جديدة',
+      missing: 'لم تعد هذه الصورة على هذا الهاتف',
+      delete: 'حذف الصورة',
+      deleteTitle: 'حذف هذه الصورة؟',
+      deleteMessage: 'ستُحذف الصورة ونصها وشرحها من السجل.',
+    },
+    history: {
+      title: 'سجل الصور',
+      emptyTitle: 'لا صور بعد',
+      empty: 'تُحفظ هنا اللوحات والملصقات والتذاكر التي تصوّرها.',
+      showAll: 'كل الصور (%{total})',
+      clear: 'مسح سجل الصور',
+      clearTitle: 'مسح سجل الصور؟',
+      clearMessage: 'ستُحذف كل الصور من السجل، حتى التي لم تُقرأ بعد.',
+    },
+  },
+});
