@@ -1,2 +1,2 @@
-export const browserCamera = {};
-export const browserPhotoLibrary = {};
+export { expoCamera as browserCamera } from '@/services/camera';
+export { expoPhotoLibrary as browserPhotoLibrary } from '@/services/photoLibrary';

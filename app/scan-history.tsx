@@ -1,0 +1,1 @@
+export { ScanHistoryScreen as default } from '@/components/scan/ScanHistoryScreen';

@@ -1,3 +1,0 @@
-export type Camera = Record<never, never>;
-
-export const expoCamera: Camera = {};
