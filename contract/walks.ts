@@ -37,7 +37,7 @@ export const planRequestSchema = z.object({
 export type PlanRequest = z.infer<typeof planRequestSchema>;
 
 const plannedVisitSchema = z.object({
-  placeId: z.string(),
+  placeId: z.string().describe('The current ID, as in walk.stopPlaceIds.'),
   arrivesAt: dateTimeSchema,
   departsAt: dateTimeSchema,
   walkMinutes: z.int().describe('From the previous stop or startPosition.'),
@@ -48,7 +48,7 @@ const plannedVisitSchema = z.object({
 export type PlannedVisit = z.infer<typeof plannedVisitSchema>;
 
 const skippedPlaceSchema = z.object({
-  placeId: z.string(),
+  placeId: z.string().describe('The ID as the request gave it, which may be an alias.'),
   reason: z.enum(['closed', 'doesNotFit', 'noRoute']),
 });
 export type SkippedPlace = z.infer<typeof skippedPlaceSchema>;

@@ -1,51 +1,66 @@
 import { LRUCache } from 'lru-cache';
 import OpeningHours from 'opening_hours';
 
-type DayMatcher = (epochDay: number) => boolean | undefined;
-
-const matcherByKey = new LRUCache<string, DayMatcher>({ max: 1000 });
+const selectorByKey = new LRUCache<string, OpeningHours>({ max: 1000 });
 const isMatchByKey = new LRUCache<string, boolean>({ max: 50_000 });
 
-/** The matcher returns undefined where the library lacks the holidays of the country or year. */
-function createMatcher(daySelector: string, countryCode: string): DayMatcher {
+function parseSelector(daySelector: string, countryCode: string): OpeningHours {
+  const key = `${countryCode} ${daySelector}`;
   // The coordinates serve only sun times, which no day selector has.
-  const address = { country_code: countryCode.toLowerCase(), state: '' };
-  let openingHours: OpeningHours;
-  try {
-    openingHours = new OpeningHours(`${daySelector} 00:00-24:00`, { lat: 0, lon: 0, address });
-  } catch {
-    return () => undefined;
-  }
-  return (epochDay) => {
-    try {
-      // The library reads dates in the process's time zone. No clock change skips noon.
-      return openingHours.getState(new Date(1970, 0, 1 + epochDay, 12));
-    } catch {
-      return undefined;
-    }
+  const location = {
+    lat: 0,
+    lon: 0,
+    address: { country_code: countryCode.toLowerCase(), state: '' },
   };
+  const selector =
+    selectorByKey.get(key) ?? new OpeningHours(`${daySelector} 00:00-24:00`, location);
+  selectorByKey.set(key, selector);
+  return selector;
 }
 
-function getMatcher(daySelector: string, countryCode: string): DayMatcher {
-  const key = `${countryCode} ${daySelector}`;
-  const matcher = matcherByKey.get(key) ?? createMatcher(daySelector, countryCode);
-  matcherByKey.set(key, matcher);
-  return matcher;
+function hasPublicHolidays(countryCode: string): boolean {
+  try {
+    return Boolean(parseSelector('PH', countryCode));
+  } catch {
+    return false;
+  }
+}
+
+const hasPublicHolidaysByCountry = new LRUCache<string, boolean>({
+  max: 300,
+  memoMethod: hasPublicHolidays,
+});
+
+function evaluateSelector(daySelector: string, countryCode: string, epochDay: number): boolean {
+  // School holidays differ by region, which a place does not have.
+  const usesPublicHolidays =
+    daySelector.includes('PH') && hasPublicHolidaysByCountry.memo(countryCode);
+  const unknownHoliday = usesPublicHolidays ? 'SH' : '[PS]H';
+  const knownDays = daySelector.replace(
+    new RegExp(`${unknownHoliday},|,${unknownHoliday}`, 'g'),
+    '',
+  );
+  if (new RegExp(unknownHoliday).test(knownDays)) return false;
+  try {
+    // The library reads dates in the process's time zone. No clock change skips noon.
+    return parseSelector(knownDays, countryCode).getState(new Date(1970, 0, 1 + epochDay, 12));
+  } catch {
+    // The library throws for a date that does not occur in the year, such as a fifth Sunday.
+    return false;
+  }
 }
 
 /**
- * Returns whether a selector such as `Oct 25-Feb 28` or `Su,PH` includes `epochDay`. Where school
- * or public holidays are not known, no day is one.
+ * Returns whether a selector such as `Oct 25-Feb 28` or `Su,PH` includes `epochDay`. Where the
+ * holidays are not known, no day is one.
  */
 export function matchesDay(daySelector: string, countryCode: string, epochDay: number): boolean {
   if (daySelector === '') return true;
   const key = `${epochDay} ${countryCode} ${daySelector}`;
-  const isMatch =
-    isMatchByKey.get(key) ??
-    getMatcher(daySelector, countryCode)(epochDay) ??
-    getMatcher(daySelector.replace(/SH,|,SH/g, ''), countryCode)(epochDay) ??
-    getMatcher(daySelector.replace(/[PS]H,|,[PS]H/g, ''), countryCode)(epochDay) ??
-    false;
-  isMatchByKey.set(key, isMatch);
+  let isMatch = isMatchByKey.get(key);
+  if (isMatch === undefined) {
+    isMatch = evaluateSelector(daySelector, countryCode, epochDay);
+    isMatchByKey.set(key, isMatch);
+  }
   return isMatch;
 }

@@ -33,7 +33,7 @@ async function findLegs(
   );
 }
 
-async function measureWalk(
+export async function measureWalk(
   routePlanner: RoutePlanner,
   stops: PlaceRow[],
 ): Promise<WalkMeasurements> {

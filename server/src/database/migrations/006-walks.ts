@@ -18,5 +18,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_listed boolean not null default true
     );
     create index on walks (city_id);
+    create index on walks using gist (point(lng, lat));
   `.execute(database);
 }
