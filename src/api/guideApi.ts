@@ -29,4 +29,6 @@ export type GuideApi = {
   /** Turns a record's relative `photoUrl` into an address that an image view can load. */
   resolvePhotoUrl: (photoUrl: string) => string;
   downloadPhoto: (photoUrl: string) => Promise<Uint8Array>;
+  /** Rejects every request in flight. */
+  cancelRequests: () => void;
 };

@@ -17,10 +17,12 @@ import { classifyStatus, RequestError } from './requestError';
 
 export function createHttpGuideApi(apiUrl: string, getInstallId: () => Promise<string>): GuideApi {
   const client = create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, allowAbsoluteUrls: false });
+  let abortController = new AbortController();
 
   async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
     try {
       return await client.request({
+        signal: abortController.signal,
         ...config,
         headers: { [INSTALL_ID_HEADER]: await getInstallId() },
       });
@@ -82,6 +84,10 @@ export function createHttpGuideApi(apiUrl: string, getInstallId: () => Promise<s
       const { data, headers } = await sendRequest({ url, responseType: 'arraybuffer' });
       if (!String(headers['content-type']).startsWith('image/')) throw new RequestError('network');
       return new Uint8Array(data);
+    },
+    cancelRequests() {
+      abortController.abort();
+      abortController = new AbortController();
     },
   };
 }

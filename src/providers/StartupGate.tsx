@@ -5,10 +5,12 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { ReadFailure } from '@/components/feedback/ReadFailure';
+import { failInterruptedRequests } from '@/database/quotaRepository';
 import { FONT_ASSETS } from '@/design-system/fonts';
 import { setLanguage } from '@/i18n/formatMessage';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/servicesContext';
+import { reportWriteFailure } from '@/store/writeFailure';
 
 import { restorePreferences } from './restorePreferences';
 
@@ -17,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 async function prepareApp(services: Services): Promise<void> {
   setLanguage(services.deviceLocale.getDeviceLanguage());
   await Promise.all([loadFonts(FONT_ASSETS), restorePreferences(services)]);
+  await failInterruptedRequests(services.database).catch(reportWriteFailure);
 }
 
 /** Holds back `children` until the fonts and the stored preferences are loaded. */

@@ -40,7 +40,7 @@ function finishParagraph(speech: Speech, { story }: StoryTrack, paragraphIndex: 
     return;
   }
   void releaseSpeech(speech);
-  usePlaybackStore.setState({ isPlaying: false, paragraphIndex: 0 });
+  usePlaybackStore.setState({ isPlaying: false, hasFinished: true, paragraphIndex: 0 });
 }
 
 /** Queues every paragraph from `startIndex` at once: timers do not run while the screen is locked. */
@@ -71,7 +71,13 @@ export async function playStory(speech: Speech, track: StoryTrack, startIndex = 
   }
 
   if (usePlaybackStore.getState().track?.story.id !== track.story.id) recordUsage('storyPlayed');
-  usePlaybackStore.setState({ track, paragraphIndex: startIndex, isPlaying: true, problem: null });
+  usePlaybackStore.setState({
+    track,
+    paragraphIndex: startIndex,
+    isPlaying: true,
+    hasFinished: false,
+    problem: null,
+  });
   try {
     const voiceId = await speech.findVoiceId(language);
     if (runId !== currentRunId) return;

@@ -11,6 +11,8 @@ type PlaybackState = {
   track: StoryTrack | null;
   paragraphIndex: number;
   isPlaying: boolean;
+  /** Set when the last paragraph has been spoken, until the next play. */
+  hasFinished: boolean;
   problem: PlaybackProblem | null;
 };
 
@@ -18,5 +20,6 @@ export const usePlaybackStore = createResettableStore<PlaybackState>({
   track: null,
   paragraphIndex: 0,
   isPlaying: false,
+  hasFinished: false,
   problem: null,
 });

@@ -26,6 +26,7 @@ type Records = { cities: CitySummary[]; places: Place[]; walks: Walk[]; events: 
 export type FakeGuideApi = GuideApi & {
   records: Records;
   isOffline: boolean;
+  latencyMs: number;
   requestLog: (keyof GuideApi)[];
 };
 
@@ -134,19 +135,25 @@ export function createFakeGuideApi(): FakeGuideApi {
     walks: [fixed.ROME_WALK],
     events: [fixed.CONCERT],
   };
+  let abortController = new AbortController();
 
   async function handleRequest<Body>(
     method: keyof GuideApi,
     createBody: () => Body,
   ): Promise<Body> {
     guideApi.requestLog.push(method);
-    if (guideApi.isOffline) throw new RequestError('network');
+    const { signal } = abortController;
+    if (guideApi.latencyMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, guideApi.latencyMs));
+    }
+    if (guideApi.isOffline || signal.aborted) throw new RequestError('network');
     return createBody();
   }
 
   const guideApi: FakeGuideApi = {
     records,
     isOffline: false,
+    latencyMs: 0,
     requestLog: [],
     searchItems: (query) => handleRequest('searchItems', () => searchRecords(records, query)),
     getSuggestions: ({ q }) =>
@@ -196,6 +203,10 @@ export function createFakeGuideApi(): FakeGuideApi {
     sendTelemetry: () => handleRequest('sendTelemetry', () => undefined),
     resolvePhotoUrl: (photoUrl) => `https://api.example.com${photoUrl}`,
     downloadPhoto: () => handleRequest('downloadPhoto', () => new Uint8Array([1, 2, 3])),
+    cancelRequests() {
+      abortController.abort();
+      abortController = new AbortController();
+    },
   };
   return guideApi;
 }

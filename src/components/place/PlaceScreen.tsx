@@ -11,6 +11,7 @@ import { TipSection } from './TipSection';
 import { PendingRecordPage } from '../feedback/PendingRecordPage';
 import { PhotoGallery } from '../gallery/PhotoGallery';
 import { DetailPage } from '../navigation/DetailPage';
+import { SaveButton } from '../saved/SaveButton';
 import { SourceSection } from '../sources/SourceSection';
 import { StorySection } from '../story/StorySection';
 
@@ -23,6 +24,7 @@ export function PlaceScreen({ placeId }: PlaceScreenProps): ReactNode {
   return (
     <DetailPage
       title={place.name}
+      actions={<SaveButton place={place} />}
       header={<PhotoGallery gallery={place} category={place.category} />}
     >
       <PlaceIntroduction place={place} />

@@ -6,6 +6,8 @@ import { joinDetails } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 import type { Story } from '@contract/stories';
 
+import { ReportButton } from '../report/ReportButton';
+
 type StoryCreditProps = { story: Story };
 
 export function StoryCredit({ story }: StoryCreditProps): ReactNode {
@@ -17,6 +19,7 @@ export function StoryCredit({ story }: StoryCreditProps): ReactNode {
       <Typography variant="caption" color="secondary" className="flex-1">
         {formatMessage('story.credit', { sources: joinDetails([...new Set(sourceNames)]) })}
       </Typography>
+      <ReportButton kind="story" text={story.paragraphs.join('\n\n')} placeId={story.placeId} />
     </View>
   );
 }
