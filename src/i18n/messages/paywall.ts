@@ -31,7 +31,7 @@ export const paywallMessages = defineMessages({
     restore: 'Restore purchases',
     purchased: 'Premium is yours. Enjoy the city.',
     restored: 'Premium is restored.',
-    nothingToRestore: 'This store account has no Rawi purchase.',
+    nothingToRestore: 'This store account has no completed Rawi purchase.',
     failures: {
       cancelled: 'Cancelled. Nothing has changed.',
       pending: 'Your payment is pending. Premium opens as soon as the store confirms it.',
@@ -70,7 +70,7 @@ export const paywallMessages = defineMessages({
     restore: 'استعادة المشتريات',
     purchased: 'أصبح بريميوم لك. استمتع بالمدينة.',
     restored: 'تمت استعادة بريميوم.',
-    nothingToRestore: 'لا توجد مشتريات من راوي في حساب المتجر هذا.',
+    nothingToRestore: 'لا توجد مشتريات مكتملة من راوي في حساب المتجر هذا.',
     failures: {
       cancelled: 'أُلغيت العملية ولم يتغيّر شيء.',
       pending: 'الدفع قيد الانتظار. يُفعَّل بريميوم فور تأكيد المتجر.',

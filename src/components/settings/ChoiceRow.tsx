@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { FlatRow } from '@/design-system/FlatRow';
+import { Icon, type IconName } from '@/design-system/Icon';
+import { Sheet } from '@/design-system/Sheet';
+import { COLORS } from '@/design-system/tokens';
+import { Typography } from '@/design-system/Typography';
+
+type ChoiceRowProps<Value> = {
+  icon: IconName;
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  /** Shown in the sheet, under the options. */
+  notice?: string;
+  onChange: (value: Value) => void;
+};
+
+/** A row that shows the current value of a setting, and opens a sheet of its options. */
+export function ChoiceRow<Value extends string>({
+  icon,
+  label,
+  options,
+  value,
+  notice,
+  onChange,
+}: ChoiceRowProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectValue(newValue: Value): void {
+    setIsOpen(false);
+    if (newValue !== value) onChange(newValue);
+  }
+
+  return (
+    <>
+      <FlatRow
+        icon={icon}
+        label={label}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <View accessibilityRole="radiogroup">
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <FlatRow
+                key={option.value}
+                label={option.label}
+                labelColor={isSelected ? 'accent' : 'primary'}
+                trailing={isSelected ? <Icon name="check" color={COLORS.accent} /> : null}
+                accessibilityRole="radio"
+                accessibilityState={{ checked: isSelected }}
+                onPress={() => selectValue(option.value)}
+              />
+            );
+          })}
+        </View>
+        {notice ? (
+          <Typography variant="caption" color="secondary" className="mt-2">
+            {notice}
+          </Typography>
+        ) : null}
+      </Sheet>
+    </>
+  );
+}
