@@ -36,3 +36,7 @@ html[dir='rtl']
   ) {
   transform: scaleX(-1);
 }
+
+html[dir='rtl'] [data-testid='button-icon-container'] {
+  margin: 0 16px 0 -16px;
+}

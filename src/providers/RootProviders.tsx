@@ -10,6 +10,7 @@ import { ServicesContext } from '@/services/servicesContext';
 
 import { createQueryClient } from './queryClient';
 import { StartupGate } from './StartupGate';
+import { Telemetry } from './Telemetry';
 
 type RootProvidersProps = PropsWithChildren<{ services: Services }>;
 
@@ -21,7 +22,10 @@ export function RootProviders({ services, children }: RootProvidersProps): React
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>
           <DesignProvider>
-            <StartupGate>{children}</StartupGate>
+            <StartupGate>
+              {children}
+              <Telemetry />
+            </StartupGate>
           </DesignProvider>
         </QueryClientProvider>
       </ServicesContext>
