@@ -15,6 +15,7 @@ import { createStatusRouter } from './http/statusRouter';
 import type { LanguageModel } from './language-model/languageModel';
 import { createPhotoRouter } from './photos/photoRouter';
 import { createPlaceRouter } from './places/placeRouter';
+import { createPlanRouter } from './planning/planRouter';
 import { createModelRequestLimit, createRequestLimit } from './rate-limits/requestLimits';
 import { createReportRouter } from './reports/reportRouter';
 import type { RoutePlanner } from './routing/routePlanner';
@@ -62,6 +63,7 @@ export function createApp(dependencies: AppDependencies): Express {
     createAskRouter(dependencies),
     createScanRouter(dependencies),
     createRouteRouter(dependencies),
+    createPlanRouter(dependencies),
     createReportRouter(dependencies),
     createTelemetryRouter(dependencies),
   );

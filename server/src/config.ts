@@ -7,15 +7,17 @@ import { describeIssues } from './validation';
 const countSchema = z.coerce.number().int().positive();
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: z
+    .string('must be set, for example to postgres://localhost/rawi')
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   DATA_DIRECTORY: z
     .string()
     .default('.data')
     .transform((directory) => resolve(directory)),
-  LLM_BASE_URL: z.url({ protocol: /^https?$/ }),
+  LLM_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be set to an http or https URL' }),
   LLM_API_KEY: z.string().optional(),
-  LLM_MODEL: z.string(),
+  LLM_MODEL: z.string('must be set'),
   LLM_MAX_TOKENS_FIELD: z
     .enum(['max_completion_tokens', 'max_tokens'])
     .default('max_completion_tokens'),
