@@ -1,3 +1,11 @@
-export type Maps = Record<never, never>;
+import type { ComponentType } from 'react';
 
-export const googleMaps: Maps = {};
+import { GoogleMap } from './google-maps/GoogleMap';
+import type { MapProps } from './mapProps';
+
+export type Maps = {
+  /** Fills its parent. */
+  MapView: ComponentType<MapProps>;
+};
+
+export const googleMaps: Maps = { MapView: GoogleMap };

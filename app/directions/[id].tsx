@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DirectionsScreen } from '@/components/directions/DirectionsScreen';
+
+export default function DirectionsRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <DirectionsScreen key={id} placeId={id} />;
+}
