@@ -67,7 +67,7 @@ export async function saveWalk(
     return place;
   });
   const totalProminence = stops.reduce((total, stop) => total + stop.prominence, 0);
-  const row: WalkRow = {
+  const row = {
     id: walk.id,
     city_id: walk.cityId,
     origin: walk.origin,
@@ -81,7 +81,7 @@ export async function saveWalk(
     is_listed: true,
   };
   const previousRow = await findWalkRow(database, walk.id);
-  if (isDeepStrictEqual(previousRow, row)) return 'unchanged';
+  if (isDeepStrictEqual(previousRow, { ...previousRow, ...row })) return 'unchanged';
   await upsertWalkRow(database, row);
   return previousRow ? 'updated' : 'added';
 }

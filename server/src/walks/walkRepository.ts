@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { WalkRow } from './walkTables';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
+import { formatTitleTerms } from '../search/titleTerms';
 
 export function findWalkRow(database: Database, id: string): Promise<WalkRow | undefined> {
   return database
@@ -13,11 +14,15 @@ export function findWalkRow(database: Database, id: string): Promise<WalkRow | u
     .executeTakeFirst();
 }
 
-export async function upsertWalkRow(database: Database, row: WalkRow): Promise<void> {
+export async function upsertWalkRow(
+  database: Database,
+  row: Omit<WalkRow, 'title_terms'>,
+): Promise<void> {
   const values = {
     ...row,
     title: JSON.stringify(row.title),
     description: JSON.stringify(row.description),
+    title_terms: formatTitleTerms(row.title, 'walk'),
   };
   await database
     .insertInto('walks')

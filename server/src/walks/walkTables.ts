@@ -21,6 +21,8 @@ export type WalkTables = {
     prominence: number;
     /** False once its source no longer gives the walk: it leaves search, but its ID resolves. */
     is_listed: Generated<boolean>;
+    /** The search index of `title`. */
+    title_terms: Generated<string>;
   };
 };
 

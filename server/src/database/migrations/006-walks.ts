@@ -15,9 +15,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       total_minutes integer not null,
       has_step_free_legs boolean not null,
       prominence smallint not null,
-      is_listed boolean not null default true
+      is_listed boolean not null default true,
+      title_terms tsvector not null default ''
     );
     create index on walks (city_id);
     create index on walks using gist (point(lng, lat));
+    create index on walks using gin (title_terms) with (fastupdate = off);
   `.execute(database);
 }

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+
+import { copyExtract } from './extractCopy';
+import { type Coverage, scanExtract } from './extractScan';
+import type { PbfFile } from '../../importers/osm/pbf/pbfFile';
+
+/** Valhalla cannot add to existing tiles, so a tile set keeps its extracts for the next build. */
+export type StoredExtract = { sourceName: string; fileName: string; coverage: Coverage };
+
+const MANIFEST_FILE_NAME = 'extracts.json';
+
+export async function readManifest(tileSetDirectory: string): Promise<StoredExtract[]> {
+  return JSON.parse(await readFile(join(tileSetDirectory, MANIFEST_FILE_NAME), 'utf8'));
+}
+
+export function writeManifest(tileSetDirectory: string, extracts: StoredExtract[]): Promise<void> {
+  return writeFile(join(tileSetDirectory, MANIFEST_FILE_NAME), JSON.stringify(extracts));
+}
+
+export async function storeExtract(
+  tileSetDirectory: string,
+  file: PbfFile,
+): Promise<StoredExtract> {
+  const { coverage, incompleteWayIds } = await scanExtract(file);
+  const fileName = `${randomUUID()}.osm.pbf`;
+  // Valhalla's builder hangs on a pedestrian area whose outline lacks a node.
+  await copyExtract(file, {
+    outputPath: join(tileSetDirectory, fileName),
+    omittedWayIds: incompleteWayIds,
+  });
+  return { sourceName: basename(file.filePath), fileName, coverage };
+}
