@@ -45,6 +45,11 @@ describe('answer', () => {
     expect((await askQuestion()).body.placeRefs).toEqual(['colosseum']);
   });
 
+  test('removes place IDs from the text', async () => {
+    setModelReply({ text: 'The arena (id: colosseum) is open (today).', placeRefs: [] });
+    expect((await askQuestion()).body.text).toBe('The arena is open (today).');
+  });
+
   test('shows the whole sentences of a truncated reply, with no places', async () => {
     setModelReply('{"text": "It is open. Tickets cost €1', { finishReason: 'length' });
     expect((await askQuestion()).body).toEqual({ text: 'It is open.', placeRefs: [], places: [] });

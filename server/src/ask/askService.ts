@@ -13,6 +13,9 @@ import { loadPlaceSummaries } from '../places/placePresenter';
 
 const MAX_PLACE_REF_COUNT = 8;
 
+/** Small models cite a place as "Colosseum (osm-r1834818)", whatever the instructions say. */
+const BRACKETED_WORD = / ?[([](?:id: ?)?([\w-]+)[)\]]/gi;
+
 /** A refusal is an answer, not a failure: sending the question again would not help. */
 const REFUSAL_TEXTS: Record<Language, string> = {
   en: 'I can’t help with that one. Ask me what to see, where to eat or how to get around.',
@@ -58,7 +61,7 @@ export async function answerQuestion(
     .flatMap((id) => rowsById.get(id) ?? [])
     .slice(0, MAX_PLACE_REF_COUNT);
   return {
-    text: output.text,
+    text: output.text.replace(BRACKETED_WORD, (match, word) => (rowsById.has(word) ? '' : match)),
     placeRefs: rows.map(({ id }) => id),
     places: await loadPlaceSummaries(database, rows, request.lang),
   };

@@ -7,17 +7,25 @@ import type { Token } from '../mentions/tokens';
 const MAX_PARAGRAPH_COUNT = 3;
 const MAX_PARAGRAPH_LENGTH = 600;
 
-/** Returns the paragraphs of a city page that best match `tokens`. Practical ones win ties. */
-export function selectAdvice(sections: CitySection[], tokens: Token[]): string[] {
+type Paragraph = { section: CitySection; text: string };
+
+function getSearchableText({ section, text }: Paragraph): string {
+  return `${section.kind} ${section.title} ${text}`;
+}
+
+/** Returns the paragraphs that best match `tokens`, then `relatedWords`. Practical ones win ties. */
+export function selectAdvice(
+  sections: CitySection[],
+  tokens: Token[],
+  relatedWords: Set<string>,
+): string[] {
   const paragraphs = [
     ...sections.filter(({ kind }) => kind === 'practical'),
     ...sections.filter(({ kind }) => kind !== 'practical'),
   ].flatMap((section) => section.paragraphs.map((text) => ({ section, text })));
-  return sortByRelevance(
-    paragraphs,
-    tokens,
-    ({ section, text }) => `${section.kind} ${section.title} ${text}`,
-  )
+  const relatedTokens = Array.from(relatedWords, (word) => [word]);
+  const paragraphsByTopic = sortByRelevance(paragraphs, relatedTokens, getSearchableText);
+  return sortByRelevance(paragraphsByTopic, tokens, getSearchableText)
     .slice(0, MAX_PARAGRAPH_COUNT)
     .map(({ text }) => truncateAtSentence(text, MAX_PARAGRAPH_LENGTH));
 }

@@ -12,7 +12,7 @@ import type { PlaceRow } from '../places/placeTables';
 import { getAmenityMask } from '../search/amenityMask';
 import { getBoxAround, isInBox, selectDistance } from '../search/geography';
 
-const MAX_FILTER_COUNT = 3;
+const MAX_FILTER_COUNT = 4;
 const MAX_MATCH_COUNT = 8;
 
 /** Opening hours are evaluated outside the database, so a query reads more rows than are kept. */
@@ -34,10 +34,14 @@ async function findNearestCityIds(database: Database, { lat, lng }: Position): P
 }
 
 function formatTextQuery(cityIds: string[], { topics }: PlaceFilter): string {
-  return topics
-    .map(({ terms }) => cityIds.flatMap((id) => terms.map((term) => `'${id}:${term}'`)))
-    .map((lexemes) => `(${lexemes.join(' | ')})`)
-    .join(' & ');
+  function formatAlternatives(terms: string[]): string {
+    return `(${cityIds.flatMap((id) => terms.map((term) => `'${id}:${term}'`)).join(' | ')})`;
+  }
+  const excludedTerms = topics.flatMap((topic) => topic.excludedTerms ?? []);
+  return [
+    ...topics.map(({ terms }) => formatAlternatives(terms)),
+    ...excludedTerms.map((term) => `!${formatAlternatives([term])}`),
+  ].join(' & ');
 }
 
 /** Lower is better. Among sights in general, a famous one is worth a longer walk. */
@@ -48,47 +52,39 @@ function selectRank(filter: PlaceFilter, origin?: Position): RawBuilder<number> 
   return sql`(${distance} + 200) / (prominence + 50) ^ 2`;
 }
 
-async function findFilterMatches(
+async function findRankedRows(
   database: Database,
-  search: PlaceSearch,
+  { cityId, intent, origin }: PlaceSearch,
   filter: PlaceFilter,
-  count: number,
 ): Promise<PlaceRow[]> {
-  const { intent, now } = search;
-  const origin = filter.prefersNearest || intent.asksNearby ? search.origin : undefined;
   const nearestCityIds = origin ? await findNearestCityIds(database, origin) : [];
-  const textQuery = formatTextQuery([...new Set([search.cityId, ...nearestCityIds])], filter);
+  const textQuery = formatTextQuery([...new Set([cityId, ...nearestCityIds])], filter);
   const amenityMask = getAmenityMask(intent.amenities);
   const isInRange = origin
     ? isInBox(sql`location`, getBoxAround(origin, MAX_DISTANCE_METERS))
     : sql`true`;
+  const { rows } = await sql<PlaceRow>`
+    select places.* from places join (
+      select id, ${selectRank(filter, origin)} as rank from search_places
+      where terms @@ ${textQuery}::tsquery and ${isInRange}
+        and amenity_mask & ${amenityMask} = ${amenityMask}
+      order by rank, id limit ${sql.lit(intent.asksOpenNow ? OPEN_NOW_ROW_LIMIT : ROW_LIMIT)}
+    ) best using (id)
+    order by rank, id ${PREPARED}
+  `.execute(database);
+  return rows;
+}
 
-  async function findRows(limit: number): Promise<PlaceRow[]> {
-    const { rows } = await sql<PlaceRow>`
-      select places.* from places join (
-        select id, ${selectRank(filter, origin)} as rank from search_places
-        where terms @@ ${textQuery}::tsquery and ${isInRange}
-          and amenity_mask & ${amenityMask} = ${amenityMask}
-        order by rank, id limit ${sql.lit(limit)}
-      ) best using (id)
-      order by rank, id ${PREPARED}
-    `.execute(database);
-    return rows;
+/** Someone who looks around a position is about to go, so closed places move to the end. */
+function applyOpeningHours(rows: PlaceRow[], { intent, origin, now }: PlaceSearch): PlaceRow[] {
+  if (!intent.asksOpenNow && (!origin || intent.isAboutLater)) return rows;
+  const statuses = rows.map((row) => getOpenState(resolveSchedule(row, now), now).status);
+  function filterByStatus(...acceptedStatuses: OpenState['status'][]): PlaceRow[] {
+    return rows.filter((_, index) => acceptedStatuses.includes(statuses[index]));
   }
-  function filterByStatus(rows: PlaceRow[], ...statuses: OpenState['status'][]): PlaceRow[] {
-    return rows.filter((row) =>
-      statuses.includes(getOpenState(resolveSchedule(row, now), now).status),
-    );
-  }
-
-  if (intent.asksOpenNow) {
-    const rows = await findRows(OPEN_NOW_ROW_LIMIT);
-    return [...filterByStatus(rows, 'open'), ...filterByStatus(rows, 'unknown')].slice(0, count);
-  }
-  const rows = await findRows(ROW_LIMIT);
-  if (!origin || intent.isAboutLater) return rows.slice(0, count);
-  const closedRows = filterByStatus(rows, 'closed');
-  return [...rows.filter((row) => !closedRows.includes(row)), ...closedRows].slice(0, count);
+  return intent.asksOpenNow
+    ? [...filterByStatus('open'), ...filterByStatus('unknown')]
+    : [...filterByStatus('open', 'unknown'), ...filterByStatus('closed')];
 }
 
 /** Returns the best places for each of `filters`, in the order of `filters`. */
@@ -97,10 +93,14 @@ export async function findMatchingPlaces(
   search: PlaceSearch,
   filters: PlaceFilter[],
 ): Promise<PlaceRow[]> {
-  const usedFilters = filters.slice(0, MAX_FILTER_COUNT);
-  const count = Math.ceil(MAX_MATCH_COUNT / usedFilters.length);
   const rowLists = await Promise.all(
-    usedFilters.map((filter) => findFilterMatches(database, search, filter, count)),
+    filters.slice(0, MAX_FILTER_COUNT).map(async (filter) => {
+      const usesOrigin = filter.prefersNearest || search.intent.asksNearby;
+      const filterSearch = usesOrigin ? search : { ...search, origin: undefined };
+      return applyOpeningHours(await findRankedRows(database, filterSearch, filter), filterSearch);
+    }),
   );
-  return rowLists.flat();
+  const nonEmptyLists = rowLists.filter((rows) => rows.length > 0);
+  const countPerList = Math.ceil(MAX_MATCH_COUNT / nonEmptyLists.length);
+  return nonEmptyLists.flatMap((rows) => rows.slice(0, countPerList));
 }

@@ -1,3 +1,4 @@
+import { ANY_FOOD } from './placeTopics';
 import { ALL_KEYWORDS } from './questionKeywords';
 import type { CityRow } from '../cities/cityTables';
 import type { Database } from '../database/database';
@@ -16,6 +17,12 @@ const LOOKUP_LIMIT = 15;
 const MIN_CORRECTED_WORD_LENGTH = 7;
 
 type TokenTest = (token: Token) => boolean;
+
+/** Returns a test for whether a token may be part of a name: not a common word, nor a keyword. */
+export function createNameTokenTest(city: CityRow): TokenTest {
+  const isDistinctive = createDistinctiveTokenTest(city);
+  return (token) => isDistinctive(token) && !isTokenIn(token, ALL_KEYWORDS);
+}
 
 async function addCorrections(
   database: Database,
@@ -38,6 +45,14 @@ function isConvincingMention(mention: PlaceMention, isNameToken: TokenTest): boo
   const { place, tokens, coverage } = mention;
   if (tokens.some(isNameToken)) return coverage >= (isNotablePlace(place) ? 0.5 : 1);
   return isNotablePlace(place) && coverage === 1 && tokens.length > 1;
+}
+
+/** "Roman food" is not short for the Roman Forum. */
+function isFoodAdjective(
+  { startIndex, tokens, coverage }: PlaceMention,
+  allTokens: Token[],
+): boolean {
+  return coverage < 1 && isTokenIn(allTokens[startIndex + tokens.length] ?? [], ANY_FOOD.keywords);
 }
 
 function hasTokenIndex({ startIndex, tokens }: PlaceMention, index: number): boolean {
@@ -70,10 +85,7 @@ export async function extractNamedPlaces(
   city: CityRow,
   questionTokens: Token[],
 ): Promise<{ namedPlaces: PlaceRow[]; otherTokens: Token[] }> {
-  const isDistinctive = createDistinctiveTokenTest(city);
-  function isNameToken(token: Token): boolean {
-    return isDistinctive(token) && !isTokenIn(token, ALL_KEYWORDS);
-  }
+  const isNameToken = createNameTokenTest(city);
   const tokens = await addCorrections(database, questionTokens, isNameToken);
   const places = await findPlaceRowsByWords(database, {
     cityId: city.id,
@@ -81,8 +93,8 @@ export async function extractNamedPlaces(
     limit: LOOKUP_LIMIT,
   });
   const mentions = selectBestMentions(
-    findPlaceMentions(tokens, places).filter((mention) =>
-      isConvincingMention(mention, isNameToken),
+    findPlaceMentions(tokens, places).filter(
+      (mention) => isConvincingMention(mention, isNameToken) && !isFoodAdjective(mention, tokens),
     ),
   );
   return {

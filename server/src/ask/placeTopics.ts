@@ -4,11 +4,17 @@ import { createWordSet } from '../mentions/tokens';
 export type PlaceTopic = {
   /** Search index terms, of which a place needs one: a `#tag`, or a folded word of its name. */
   terms: string[];
+  excludedTerms?: string[];
   keywords: Set<string>;
 };
 
 function defineTopic(terms: string, keywords: string): PlaceTopic {
   return { terms: terms.split(' '), keywords: createWordSet(keywords) };
+}
+
+/** The category `cafe` includes bars and ice cream shops. */
+function restrictToCoffeeShops(topic: PlaceTopic): PlaceTopic {
+  return { ...topic, excludedTerms: ['#bar', '#cream'] };
 }
 
 export const ANY_PLACE = defineTopic('#landmark #experience #market #restaurant #cafe', '');
@@ -20,12 +26,17 @@ export const ANY_FOOD = defineTopic(
 );
 
 export const FOOD_TOPICS = [
-  defineTopic(
-    '#cafe',
-    `cafe coffee espresso cappuccino latte tea
+  restrictToCoffeeShops(
+    defineTopic(
+      '#cafe',
+      `cafe coffee espresso cappuccino latte tea
      مقهى مقاهي مقاه قهوة كافيه كوفي شاي`,
+    ),
   ),
-  defineTopic('#breakfast #brunch #cafe #bakery', 'breakfast brunch فطور افطار افطر نفطر'),
+  restrictToCoffeeShops(
+    defineTopic('#breakfast #brunch #cafe', 'breakfast brunch فطور افطار افطر نفطر'),
+  ),
+  defineTopic('#bar #pub #biergarten', 'bar pub beer wine cocktail nightlife بار حانة حانات'),
   defineTopic('#cream gelateria', 'gelato gelateria cream icecream ايس ايسكريم بوظة مثلجات جيلاتو'),
   defineTopic(
     '#cake #dessert #pastry #bakery #cream',
@@ -86,6 +97,7 @@ export const SIGHT_TOPICS = [
   defineTopic('#viewpoint', 'view viewpoint panorama sunset اطلالة منظر مطل غروب'),
   defineTopic('#theatre', 'theatre theater opera مسرح مسارح اوبرا'),
   defineTopic('#zoo #aquarium', 'zoo aquarium animal حيوان حيوانات'),
+  defineTopic('#zoo #aquarium #planetarium #park', 'kid child children family اطفال اولاد عائلة'),
   defineTopic('#castle #palace #fort', 'castle palace fortress citadel قلعة قلاع قصر قصور'),
   defineTopic('#archaeological #ruins', 'ruin ancient archaeological اثار اثري اطلال'),
   defineTopic('#monument #memorial', 'monument memorial statue نصب تمثال تماثيل'),
@@ -94,7 +106,10 @@ export const SIGHT_TOPICS = [
   defineTopic('#beach', 'beach شاطئ شواطئ'),
 ];
 
-export const ANY_WORSHIP = defineTopic('#worship', 'worship temple shrine عبادة معبد معابد');
+export const ANY_WORSHIP = defineTopic(
+  '#worship #church #cathedral #mosque #synagogue #temple',
+  'worship temple shrine عبادة معبد معابد',
+);
 
 /** Places carry no religion, so their names tell them apart. */
 export const WORSHIP_TOPICS = [

@@ -1,6 +1,6 @@
 import { type AskRequest, MAX_QUESTION_LENGTH } from '@contract/ask';
 
-import { extractNamedPlaces } from './namedPlaces';
+import { createNameTokenTest, extractNamedPlaces } from './namedPlaces';
 import { DIETS } from './placeTopics';
 import { type QuestionIntent, readIntent } from './questionIntent';
 import { AMENITY_KEYWORDS, WEEKDAY_KEYWORDS } from './questionKeywords';
@@ -30,6 +30,8 @@ export type QuestionAnalysis = {
   subjects: PlaceRow[];
   /** The places of the latest answer that had any. */
   earlierPlaces: PlaceRow[];
+  /** Words that are neither keywords nor names, such as `currywurst`. */
+  unknownWords: string[];
 };
 
 /** "Any vegan ones?" and "what about tomorrow?" only refine the question before them. */
@@ -70,8 +72,10 @@ export async function analyzeQuestion(
   ]);
   const intent = readIntent(otherTokens, currentWeekday);
   const subjects = carriedPlace ? [...namedPlaces, carriedPlace] : namedPlaces;
+  const unknownWords = otherTokens.filter(createNameTokenTest(city)).flat();
+  const analysis = { intent, subjects, earlierPlaces, unknownWords };
   if (subjects.length === 0 && intent.refersToEarlierPlace) {
-    return { intent, subjects: earlierPlaces.slice(0, 1), earlierPlaces };
+    return { ...analysis, subjects: earlierPlaces.slice(0, 1) };
   }
 
   const refinedQuestion = request.history
@@ -79,19 +83,17 @@ export async function analyzeQuestion(
     .map(({ text }) => tokenizeText(text.slice(0, MAX_QUESTION_LENGTH)))
     .findLast((tokens) => !isRefinement(tokens));
   const isAboutSubject = subjects.length > 0 && !intent.asksNearby;
-  if (!refinedQuestion || isAboutSubject || !isRefinement(otherTokens)) {
-    return { intent, subjects, earlierPlaces };
-  }
+  if (!refinedQuestion || isAboutSubject || !isRefinement(otherTokens)) return analysis;
 
   const refined = await extractNamedPlaces(database, city, refinedQuestion);
   const combinedIntent = readIntent([...refined.otherTokens, ...otherTokens], currentWeekday);
   return {
+    ...analysis,
     intent: {
       ...combinedIntent,
       asksNearUser: subjects.length === 0 && combinedIntent.asksNearUser,
       dayOffsets: intent.dayOffsets.length > 0 ? intent.dayOffsets : combinedIntent.dayOffsets,
     },
     subjects: subjects.length > 0 ? subjects : refined.namedPlaces,
-    earlierPlaces,
   };
 }

@@ -43,8 +43,9 @@ export const WEEKDAY_KEYWORDS = [
 export const ADVICE_KEYWORDS = [
   `transport metro subway bus tram train taxi airport
    مواصلات تنقل اتنقل مترو حافلة حافلات قطار تاكسي اجرة مطار`,
-  `safe safety dangerous pickpocket pocket scam crime police emergency hospital
-   امن امنة امان خطر نشل نشالين احتيال شرطة طوارئ مستشفى`,
+  `safe safety dangerous pickpocket pocket scam crime police emergency
+   امن امنة امان خطر نشل نشالين احتيال شرطة طوارئ`,
+  'pharmacy doctor hospital ambulance صيدلية طبيب مستشفى اسعاف',
   'money currency cash card atm tipping عملة نقود فلوس بطاقة صراف بقشيش اكرامية',
   'water tap drinking ماء مياه صنبور',
   'wear dress clothes shoulders ملابس البس ارتدي لباس كتفيك',

@@ -52,6 +52,9 @@ describe('kind of place', () => {
     ['Is there any halal food?', 'halal'],
     ['أين أجد أكلًا حلالًا؟', 'halal'],
     ['Any good Egyptian around?', 'halal'],
+    ['Best Roman food', 'osteria'],
+    ['Where can I try supplì?', 'osteria'],
+    ['A cocktail nearby', 'bar'],
     ['best PIZZA in Rome', 'pizzeria'],
     ['أفضل مكان للبيتزا', 'pizzeria'],
     ['Where can we get ice cream?', 'gelateria'],
@@ -95,6 +98,7 @@ describe('named places', () => {
     ['When does the Egyptian Museum close?', ['museum']],
     ['Is Da Remo any good?', ['pizzeria']],
     ['Coffee in Rome', []],
+    ['Best Roman food', []],
   ])('%s names %j', async (question, expectedIds) => {
     expect(await getPlaceIds('subject', question)).toEqual(expectedIds);
   });

@@ -1,21 +1,17 @@
 import { TZDate } from '@date-fns/tz';
 
 import type { AskRequest } from '@contract/ask';
-import type { Position } from '@contract/common';
-import { calculateDistanceMeters } from '@contract/distance';
 
 import { selectAdvice } from './cityAdvice';
-import { findMatchingPlaces, MAX_DISTANCE_METERS } from './matchingPlaces';
-import { ANY_PLACE, ANY_SIGHT } from './placeTopics';
-import { analyzeQuestion, type QuestionAnalysis } from './questionAnalysis';
-import type { PlaceFilter } from './questionIntent';
+import { findMatchingPlaces } from './matchingPlaces';
+import { analyzeQuestion } from './questionAnalysis';
+import { isOpenEnded, selectFilters, selectOrigin } from './searchPlan';
 import { findRelevantEvents, findRelevantWalks } from './walksAndEvents';
 import { findCityPage } from '../cities/cityRepository';
 import type { CityRow } from '../cities/cityTables';
 import type { Database } from '../database/database';
 import type { EventRow } from '../events/eventTables';
 import { createDistinctiveTokenTest, removeStopWords } from '../mentions/commonWords';
-import { isNotablePlace } from '../mentions/nameMatch';
 import { tokenizeText } from '../mentions/tokens';
 import { findPlaceRows } from '../places/placeRepository';
 import type { PlaceRow } from '../places/placeTables';
@@ -33,36 +29,6 @@ export type Candidates = {
   events: { row: EventRow; venue?: PlaceRow }[];
   advice: string[];
 };
-
-/** Returns whether the question has no recognized topic, as in "what should I do today?". */
-function isOpenEnded({ intent, subjects }: QuestionAnalysis): boolean {
-  const topicCount = intent.filters.length + intent.amenities.length + intent.adviceWords.size;
-  const hasTopic = topicCount > 0 || intent.asksForWalks || intent.asksForEvents;
-  return !hasTopic && (subjects.length === 0 || intent.asksNearby);
-}
-
-function selectFilters(analysis: QuestionAnalysis): PlaceFilter[] {
-  const { intent, subjects } = analysis;
-  if (intent.filters.length > 0) return intent.filters;
-  if (subjects.length > 0 && !intent.asksNearby) return [];
-  if (intent.amenities.some((amenity) => amenity !== 'stepFree')) {
-    return [{ topics: [ANY_PLACE], prefersNearest: true }];
-  }
-  const asksForSights = intent.amenities.length > 0 || isOpenEnded(analysis);
-  return asksForSights ? [{ topics: [ANY_SIGHT], prefersNearest: false }] : [];
-}
-
-/** Someone who plans a trip from home gets the city's best places, not the nearest to home. */
-function selectOrigin(
-  { intent, subjects }: QuestionAnalysis,
-  { position, placeId }: AskRequest,
-  city: CityRow,
-): Position | undefined {
-  const isInCity = position && calculateDistanceMeters(position, city) <= MAX_DISTANCE_METERS;
-  const userPosition = isInCity ? position : undefined;
-  const subject = intent.asksNearby || placeId ? subjects.at(0) : subjects.find(isNotablePlace);
-  return intent.asksNearUser ? (userPosition ?? subject) : (subject ?? userPosition);
-}
 
 /** A place in several groups takes the relation of the first. */
 function listDistinctPlaces(groups: [CandidatePlace['relation'], PlaceRow[]][]): CandidatePlace[] {
@@ -113,9 +79,10 @@ export async function retrieveCandidates(
     ]),
     walks,
     events,
-    advice: selectAdvice(page.sections, [
-      ...tokens.filter(createDistinctiveTokenTest(city)),
-      ...Array.from(intent.adviceWords, (word) => [word]),
-    ]),
+    advice: selectAdvice(
+      page.sections,
+      tokens.filter(createDistinctiveTokenTest(city)),
+      intent.adviceWords,
+    ),
   };
 }

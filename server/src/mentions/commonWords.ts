@@ -11,7 +11,7 @@ export const STOP_WORDS = createWordSet(`
   closest around next go get find see visit show tell know want need like take recommend suggest
   please thanks hello hi good best great nice cheap free worth place places spot thing things
   open opens closed closes hours time day now today tonight tomorrow cost price ticket tickets
-  entrance entry exit welcome
+  entrance entry exit welcome first two three minutes miss plan learn use try look looking buy up out
   انا نحن انت هو هي هذا هذه ذلك هناك هنا ما ماذا من متى اين وين فين كيف كم هل اي لماذا ان او لا نعم
   في على الى عن مع عند بعد قبل بين قرب قريب قريبة اقرب حول جانب مني منه منها لي لنا فيه فيها
   اريد يمكن يمكنني ممكن يوجد توجد اجد اذهب ازور زيارة اخبرني حدثني اقترح تنصح شكرا مرحبا

@@ -3,7 +3,7 @@ import type { AnswerOutput } from '../../../../server/src/ask/answerOutput';
 import type { AnswerInput, EventFacts, WalkFacts } from '../../../../server/src/ask/answerPrompt';
 import type { PlaceFacts } from '../../../../server/src/ask/placeFacts';
 import { readIntent } from '../../../../server/src/ask/questionIntent';
-import { tokenizeText } from '../../../../server/src/mentions/tokens';
+import { hasTokenIn, tokenizeText } from '../../../../server/src/mentions/tokens';
 
 const MAX_ITEM_COUNT = 3;
 
@@ -85,6 +85,7 @@ export function composeAnswer(input: AnswerInput): AnswerOutput {
   const subject = input.places.find(({ relation }) => relation === 'subject');
   if (subject) return composeProfile(subject, phrases);
 
-  const asksForAdvice = readIntent(tokenizeText(input.question), 0).adviceWords.size > 0;
-  return { text: (asksForAdvice && input.advice[0]) || phrases.nothingFound, placeRefs: [] };
+  const { adviceWords } = readIntent(tokenizeText(input.question), new Date().getDay());
+  const advice = input.advice.find((text) => hasTokenIn(tokenizeText(text), adviceWords));
+  return { text: advice ?? phrases.nothingFound, placeRefs: [] };
 }

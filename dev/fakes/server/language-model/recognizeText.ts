@@ -8,6 +8,8 @@ import sharp from 'sharp';
 import { createWorker, type Line, OEM, type Page, PSM } from 'tesseract.js';
 
 const IMAGE_SIDE_PIXELS = 1000;
+const MIN_READING_LENGTH = 4;
+const SUFFICIENT_READING_LENGTH = 200;
 const MIN_WORD_CONFIDENCE = 55;
 
 /** Texture is misread as short fragments, so a line needs one longer word with this confidence. */
@@ -40,7 +42,7 @@ function readPage({ blocks }: Page): string {
     .replace(DIRECTION_MARKS, '');
 }
 
-/** Returns one reading for each of `SEGMENTATION_MODES`. */
+/** Returns the readings of `SEGMENTATION_MODES`, stopping after a long one. */
 async function runTesseract(image: Buffer, languageDirectory: string): Promise<string[]> {
   const worker = await createWorker([englishData.code, arabicData.code], OEM.LSTM_ONLY, {
     langPath: languageDirectory,
@@ -56,7 +58,9 @@ async function runTesseract(image: Buffer, languageDirectory: string): Promise<s
       });
       // With `debug`, Tesseract returns its diagnostics instead of printing them.
       const { data: page } = await worker.recognize(image, {}, { blocks: true, debug: true });
-      readings.push(readPage(page));
+      const reading = readPage(page);
+      if (reading.length >= MIN_READING_LENGTH) readings.push(reading);
+      if (reading.length >= SUFFICIENT_READING_LENGTH) break;
     }
     return readings;
   } finally {
@@ -85,7 +89,12 @@ export async function recognizeText(photo: Buffer): Promise<string> {
     const readings = await Promise.all(
       [positiveImage, negativeImage].map((image) => runTesseract(image, languageDirectory)),
     );
-    return readings.flat().sort((first, second) => second.length - first.length)[0];
+    return (
+      readings
+        .flat()
+        .sort((first, second) => second.length - first.length)
+        .at(0) ?? ''
+    );
   } finally {
     await rm(languageDirectory, { recursive: true });
   }
