@@ -40,3 +40,8 @@ html[dir='rtl']
 html[dir='rtl'] [data-testid='button-icon-container'] {
   margin: 0 16px 0 -16px;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

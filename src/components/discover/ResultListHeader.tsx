@@ -8,6 +8,7 @@ import { useLocationStore } from '@/store/locationStore';
 import { useSearchStore } from '@/store/searchStore';
 
 import { AmenityFilter } from '../filters/AmenityFilter';
+import { ActiveWalkCard } from '../walk/ActiveWalkCard';
 
 const SORT_OPTIONS = ['relevance', 'distance'] as const;
 
@@ -15,26 +16,29 @@ export function ResultListHeader(): ReactNode {
   const hasPosition = useLocationStore(({ position }) => position !== null);
   const activeSort = useSearchStore(({ sort }) => (hasPosition ? sort : 'relevance'));
   return (
-    <View className="gap-2 pb-3.5">
-      <View className="flex-row flex-wrap justify-between gap-2">
-        <View className="flex-row rounded-full bg-control">
-          {SORT_OPTIONS.map((sort) => (
-            <PillChip
-              key={sort}
-              label={formatMessage(`discover.sort.${sort}`)}
-              isSelected={sort === activeSort}
-              isDisabled={sort === 'distance' && !hasPosition}
-              onPress={() => useSearchStore.setState({ sort })}
-            />
-          ))}
+    <>
+      <View className="gap-2 pb-3.5">
+        <View className="flex-row flex-wrap justify-between gap-2">
+          <View className="flex-row rounded-full bg-control">
+            {SORT_OPTIONS.map((sort) => (
+              <PillChip
+                key={sort}
+                label={formatMessage(`discover.sort.${sort}`)}
+                isSelected={sort === activeSort}
+                isDisabled={sort === 'distance' && !hasPosition}
+                onPress={() => useSearchStore.setState({ sort })}
+              />
+            ))}
+          </View>
+          <AmenityFilter />
         </View>
-        <AmenityFilter />
+        {!hasPosition && (
+          <Typography variant="caption" color="secondary">
+            {formatMessage('discover.sort.needsLocation')}
+          </Typography>
+        )}
       </View>
-      {!hasPosition && (
-        <Typography variant="caption" color="secondary">
-          {formatMessage('discover.sort.needsLocation')}
-        </Typography>
-      )}
-    </View>
+      <ActiveWalkCard />
+    </>
   );
 }
