@@ -6,9 +6,10 @@ import type { BoundingBox } from '@contract/search';
 import { expandBox, getBoxAround, isInBox, selectDistance } from './geography';
 import { SPATIAL_TIERS } from './scopes';
 import { NEARBY_RADIUS_METERS } from './searchPlan';
-import { CITY_SUMMARY_COLUMNS, type CitySummaryRow } from '../cities/cityRepository';
+import { CITY_SUMMARY_COLUMNS, type CitySummaryRow, findCityRow } from '../cities/cityRepository';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
+import { createCityLocator } from '../importers/gazetteer/cityLocator';
 
 const CENTER = sql`point(lng, lat)`;
 
@@ -18,8 +19,7 @@ const MAX_CITY_RADIUS_METERS = 50_000;
 /** A position within this distance of a place is in the city of that place. */
 const MAX_PLACE_DISTANCE_METERS = 2000;
 
-/** Returns the city of the nearest place, else the city that is nearest for its size. */
-export function findCityAt(
+function findCityOfNearestPlace(
   database: Database,
   position: Position,
 ): Promise<CitySummaryRow | undefined> {
@@ -29,22 +29,40 @@ export function findCityAt(
       order by location <-> point(${position.lng}, ${position.lat}) limit 1
     )`,
   );
-  const placeDistance = selectDistance(sql`location`, position);
-  const cityId = sql<string>`coalesce((
+  const distance = selectDistance(sql`location`, position);
+  const cityId = sql<string>`(
     select city_id from (${sql.join(nearestPlaces, sql` union all `)}) nearest
-    where ${placeDistance} <= ${sql.lit(MAX_PLACE_DISTANCE_METERS)} order by ${placeDistance} limit 1
-  ), (
-    select id from cities
-    where ${isInBox(CENTER, getBoxAround(position, MAX_CITY_RADIUS_METERS))}
-      and feature_code <> 'PPLX'
-    order by ${selectDistance(CENTER, position)} / sqrt(population + 1000) limit 1
-  ))`;
+    where ${distance} <= ${sql.lit(MAX_PLACE_DISTANCE_METERS)} order by ${distance} limit 1
+  )`;
   return database
     .selectFrom('cities')
     .select(CITY_SUMMARY_COLUMNS)
     .where('id', '=', cityId)
     .modifyEnd(PREPARED)
     .executeTakeFirst();
+}
+
+async function hasCityNear(database: Database, position: Position): Promise<boolean> {
+  const city = await database
+    .selectFrom('cities')
+    .select('id')
+    .where(isInBox(CENTER, getBoxAround(position, MAX_CITY_RADIUS_METERS)))
+    .orderBy(sql`${CENTER} <-> point(${position.lng}, ${position.lat})`)
+    .limit(1)
+    .executeTakeFirst();
+  return city !== undefined;
+}
+
+/** Returns the city of the nearest place, else the city that a place at `position` would get. */
+export async function findCityAt(
+  database: Database,
+  position: Position,
+): Promise<CitySummaryRow | undefined> {
+  const cityOfNearestPlace = await findCityOfNearestPlace(database, position);
+  if (cityOfNearestPlace) return cityOfNearestPlace;
+  if (!(await hasCityNear(database, position))) return undefined;
+  const { id } = await createCityLocator(database)(position);
+  return findCityRow(database, id);
 }
 
 /** Returns the cities that may have places near `position`, nearest for their size first. */

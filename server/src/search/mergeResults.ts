@@ -16,6 +16,11 @@ const KIND_PATTERN: ItemKind[] = [
   'place',
 ];
 
+/** Returns the most walks, or events, that `itemCount` items can hold beside `placeCount` places. */
+export function countOtherKindSlots(itemCount: number, placeCount: number): number {
+  return Math.max(Math.ceil(itemCount / KIND_PATTERN.length), itemCount - placeCount);
+}
+
 export function mergeByScore({ place, walk, event }: ResultsByKind): SearchResult[] {
   return [...place, ...walk, ...event].sort((first, second) => second.score - first.score);
 }

@@ -2,8 +2,10 @@ import { sql } from 'kysely';
 
 import { createCityEntries } from './cityEntries';
 import { createPlaceEntry, INDEXED_PLACE_COLUMNS } from './placeEntry';
-import { addToVocabulary } from './typoCorrection';
+import { MIN_NOTABLE_PROMINENCE } from './scopes';
+import { addToVocabulary, listCorrectablePrefixes } from './typoCorrection';
 import type { Database } from '../database/database';
+import { splitSearchWords } from '../text/foldText';
 
 async function insertEntries(
   database: Database,
@@ -33,10 +35,12 @@ export async function indexPlaceNames(database: Database, placeIds: string[]): P
   const entries = places.map(createPlaceEntry);
   await database.deleteFrom('search_places').where(hasGivenId).execute();
   await insertEntries(database, 'search_places', entries);
-  await addToVocabulary(
-    database,
-    entries.flatMap(({ names }) => names.split(' ')),
-  );
+  const words = entries.flatMap(({ names }) => names.split(' '));
+  const prefixes = places
+    .filter(({ prominence }) => prominence >= MIN_NOTABLE_PROMINENCE)
+    .flatMap((place) => splitSearchWords([place.local_name, place.name_en, place.name_ar].join()))
+    .flatMap(listCorrectablePrefixes);
+  await addToVocabulary(database, [...words, ...prefixes]);
 }
 
 /**

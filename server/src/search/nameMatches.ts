@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { MIN_NOTABLE_PROMINENCE } from './scopes';
 import type { TextSearch } from './searchPlan';
-import { correctSearchText, type SearchText } from './searchText';
+import { correctSearchText, removeTags, type SearchText } from './searchText';
 import { hasLongTerm, matchesText, selectRelevance, selectScopes } from './textMatches';
 import { CITY_SUMMARY_COLUMNS, type CitySummaryRow } from '../cities/cityRepository';
 import type { CityRow } from '../cities/cityTables';
@@ -14,7 +14,7 @@ const MAX_CITY_COUNT = 3;
 const MAX_PLACE_COUNT = 8;
 
 /** The number of matches that are ranked in each world scope after the first. */
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 100;
 
 /** A shorter prefix matches only the primary names of cities. */
 const MIN_ANY_CITY_PREFIX_LENGTH = 4;
@@ -30,7 +30,7 @@ export type PlaceMatch = PlaceSummaryRow & {
   relevance: number;
 };
 
-type CityMatch = CitySummaryRow & Pick<CityRow, 'population'> & { is_whole_name: boolean };
+export type CityMatch = CitySummaryRow & Pick<CityRow, 'population'> & { is_whole_name: boolean };
 
 export type NameMatches = {
   /** The text that matched: the given object, or a copy with corrections. */
@@ -64,20 +64,26 @@ function selectCities({ phrase, cityNameCorrections }: SearchText): RawBuilder<u
     ) city`;
 }
 
-/** A world scope is read only if the scopes before it leave the list unfilled. */
+/**
+ * A world scope is read only if the scopes before it leave the list unfilled. `materialized` keeps
+ * each scope a lookup in the text index: given a limit or a join, the planner would scan the table.
+ */
 function selectPlaces(text: SearchText, { cityIds, worldScopes }: Scopes): RawBuilder<unknown> {
   const limit = sql.lit(MAX_PLACE_COUNT);
   const matches = sql`
-    select id, ${selectRelevance(text)} as relevance from search_places where ${matchesText(text)}`;
+    with matches as materialized (
+      select id, city_id, ${selectRelevance(text)} as relevance
+      from search_places where ${matchesText(text)}
+    ) select * from matches`;
   return sql`
     select * from (
       (
         select id, relevance from ${selectScopes(text, cityIds)}, lateral (${matches}) matches
         order by relevance desc, id desc limit ${limit}
       ) union all
-      select id, relevance from ${selectScopes(text, worldScopes)}, lateral (
+      select id, relevance from ${selectScopes(removeTags(text), worldScopes)}, lateral (
         select * from (
-          ${matches} and city_id <> all(${cityIds})
+          ${matches} where city_id <> all(${cityIds})
           limit case when scope_number > 1 then ${sql.lit(MAX_CANDIDATE_COUNT)} end
         ) candidates
         order by relevance desc, id desc limit ${limit}
@@ -108,6 +114,7 @@ async function queryNames(
 function mayHaveTypo({ text, cities, places }: NameMatches): boolean {
   if (cities.some((city) => city.place_count > 0)) return false;
   if (places.length === 0) return true;
+  if (places.length === MAX_PLACE_COUNT) return false;
   return hasLongTerm(text) && places.every((place) => place.prominence < MIN_NOTABLE_PROMINENCE);
 }
 

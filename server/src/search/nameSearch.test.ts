@@ -74,6 +74,20 @@ describe('place names', () => {
     expect(await suggestPlaceIds({ q })).toEqual(['expected']);
   });
 
+  test('corrects a typo in the unfinished name of a sight', async () => {
+    expect(await suggestPlaceIds({ q: 'colose' })).toEqual(['colosseum']);
+  });
+
+  test('completes an inner word when nothing matches as typed', async () => {
+    await insertCafe('greco', 'Antico Greco');
+
+    expect(await searchIds({ q: 'anti greco' })).toEqual(['greco']);
+  });
+
+  test('suggests a place whose name is followed by its city', async () => {
+    expect(await suggestPlaceIds({ q: 'colosseum rome' })).toEqual(['colosseum']);
+  });
+
   test('requires a short unfinished word to match too', async () => {
     await insertCafe('greco', 'Antico Greco');
     await insertCafe('forno', 'Antico Forno');

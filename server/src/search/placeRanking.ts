@@ -6,7 +6,7 @@ import { getAmenityMask } from './amenityMask';
 import { getBoxAround, isInBox, selectDistance } from './geography';
 import { SPATIAL_TIERS } from './scopes';
 import { isInArea, NEARBY_RADIUS_METERS, type SearchPlan, type TextSearch } from './searchPlan';
-import { isAfterKey, type PageRequest } from './searchResults';
+import { excludeFromIndexes, isAfterKey, type PageRequest } from './searchResults';
 import { matchesText, selectRelevance, selectScopes } from './textMatches';
 
 /** A query for the `id` and `score` of at most one page of `search_places` rows. */
@@ -14,22 +14,24 @@ type Ranking = RawBuilder<unknown>;
 type Condition = RawBuilder<boolean>;
 
 const LOCATION = sql`location`;
-const NEARBY_RING_RADII = [300, 1200, 6000, NEARBY_RADIUS_METERS];
-const WORLD_RING_RADII = [...NEARBY_RING_RADII, 500_000, 21_000_000];
+const RING_RADII_METERS = [200, 600, 2000, 6000];
 
 /** Exceeds the range of relevance, so that each scope ranks wholly below the one before it. */
 const SCOPE_SCORE_STEP = 100_000;
 
-/** Near a position, a place of prominence 1000 ranks as if it were this much closer. */
-const MAX_DISTANCE_CREDIT_METERS = 5000;
-const DISTANCE_CREDIT_EXPONENT = 4;
+/**
+ * Near a position, a sight ranks as if it were closer by a credit that grows with the square of its
+ * prominence above this: 200 m at 400, and 9.8 km at 1000.
+ */
+const MIN_CREDITED_PROMINENCE = 300;
+const CREDIT_FACTOR = 0.02;
 
 function calculateDistanceCredit(prominence: number): number {
-  return MAX_DISTANCE_CREDIT_METERS * (prominence / 1000) ** DISTANCE_CREDIT_EXPONENT;
+  return CREDIT_FACTOR * (prominence - MIN_CREDITED_PROMINENCE) ** 2;
 }
 
-const DISTANCE_CREDIT = sql`${sql.lit(MAX_DISTANCE_CREDIT_METERS)}
-  * (prominence / 1000::float8) ^ ${sql.lit(DISTANCE_CREDIT_EXPONENT)}`;
+const DISTANCE_CREDIT = sql`${sql.lit(CREDIT_FACTOR)}
+  * greatest(0, prominence - ${sql.lit(MIN_CREDITED_PROMINENCE)}) ^ 2`;
 
 function listFilters({ category, amenities }: SearchPlan): Condition[] {
   const categories = category === 'landmark' ? ['landmark', 'experience'] : [category];
@@ -68,13 +70,19 @@ function rankAround(origin: Position, plan: SearchPlan, page: PageRequest): Rank
   const { area, distanceOrigin } = plan;
   const credit = distanceOrigin ? sql`0` : DISTANCE_CREDIT;
   const score = sql<number>`(${credit} - ${selectDistance(LOCATION, origin)})`;
-  const radii = area.kind === 'nearby' ? NEARBY_RING_RADII : WORLD_RING_RADII;
-  const filters = listFilters(plan).concat(area.kind === 'nearby' ? [] : isInArea(area, LOCATION));
+  const isNearby = area.kind === 'nearby';
+  const areaCondition = isInArea(area, LOCATION);
+  const filters = listFilters(plan).concat(isNearby ? [] : excludeFromIndexes(areaCondition));
+  const radii = [...RING_RADII_METERS, isNearby ? NEARBY_RADIUS_METERS : Infinity];
+  const ringIndex = sql`width_bucket(-${score}, ${sql.lit(`{${radii}}`)}::float8[])`;
   const tierRankings = SPATIAL_TIERS.map(({ condition, maxProminence }) => {
     const maxCredit = distanceOrigin ? 0 : calculateDistanceCredit(maxProminence);
     const rings = radii.map((radius, index) => {
-      const isInRing = sql<boolean>`${isInBox(LOCATION, getBoxAround(origin, radius + maxCredit))}
-        and width_bucket(-${score}, ${sql.lit(`{${radii}}`)}::float8[]) = ${sql.lit(index)}`;
+      const bounds =
+        radius === Infinity
+          ? areaCondition
+          : isInBox(LOCATION, getBoxAround(origin, radius + maxCredit));
+      const isInRing = sql<boolean>`${bounds} and ${ringIndex} = ${sql.lit(index)}`;
       return selectBest(score, [condition, ...filters, isInRing], page);
     });
     return concatenateRankings(rings, page);
@@ -103,8 +111,9 @@ function rankTextMatches(textSearch: TextSearch, plan: SearchPlan, page: PageReq
     return sql`select best.* from ${selectScopes(text, scopes)}, lateral ${best} best`;
   }
 
-  // `coalesce` makes the area a filter, so that the text index alone drives the scan.
-  const isLocal = sql<boolean>`coalesce(city_id = any(${cityIds}) and ${isInArea(area, LOCATION)}, false)`;
+  const isLocal = excludeFromIndexes(
+    sql`city_id = any(${cityIds}) and ${isInArea(area, LOCATION)}`,
+  );
   const isElsewhere = sql<boolean>`not ${isLocal}
     and strpos(names, ${needsWholeName ? `| ${text.phrase} |` : ''}) > 0`;
   if (distanceOrigin) {
@@ -129,8 +138,5 @@ export function rankPlaces(plan: SearchPlan, page: PageRequest): Ranking {
   const { area, textSearch, distanceOrigin } = plan;
   if (textSearch) return rankTextMatches(textSearch, plan, page);
   if (area.kind === 'nearby') return rankAround(area.position, plan, page);
-  if (!distanceOrigin) return rankByProminence(plan, page);
-  if (area.kind !== 'city') return rankAround(distanceOrigin, plan, page);
-  const conditions = [...listFilters(plan), isInArea(area, LOCATION)];
-  return selectBest(sql`-${selectDistance(LOCATION, distanceOrigin)}`, conditions, page);
+  return distanceOrigin ? rankAround(distanceOrigin, plan, page) : rankByProminence(plan, page);
 }

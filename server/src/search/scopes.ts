@@ -1,16 +1,18 @@
 import { sql } from 'kysely';
 
+export const MIN_FAMOUS_PROMINENCE = 700;
+export const MIN_NOTABLE_PROMINENCE = 400;
+
+/** The lower bound of each tier. Most places are below 400, so the tiers are narrower there. */
+const TIER_BOUNDS = [MIN_FAMOUS_PROMINENCE, MIN_NOTABLE_PROMINENCE, 280, 240, 200, 160, 120, 80, 0];
+
 /**
  * A scope is the part of the text index that a query reads. Each place is in two: its city, named
- * by the city ID, and one of three worldwide prominence tiers.
+ * by the city ID, and the worldwide tier of its prominence. These are the tiers, highest first.
  */
-export const FAMOUS_SCOPES = ['famous'];
-export const PROMINENT_SCOPES = [...FAMOUS_SCOPES, 'notable'];
-export const WORLD_SCOPES = [...PROMINENT_SCOPES, 'ordinary'];
-
-export const MIN_FAMOUS_PROMINENCE = 700;
-
-export const MIN_NOTABLE_PROMINENCE = 400;
+export const WORLD_SCOPES = TIER_BOUNDS.map((bound) => `tier${bound}`);
+export const FAMOUS_SCOPES = WORLD_SCOPES.slice(0, 1);
+export const PROMINENT_SCOPES = WORLD_SCOPES.slice(0, 2);
 
 /** The predicates of the two spatial indexes of `search_places`, the more prominent first. */
 export const SPATIAL_TIERS = [
@@ -19,6 +21,5 @@ export const SPATIAL_TIERS = [
 ];
 
 export function getWorldScope(prominence: number): string {
-  if (prominence >= MIN_FAMOUS_PROMINENCE) return 'famous';
-  return prominence >= MIN_NOTABLE_PROMINENCE ? 'notable' : 'ordinary';
+  return WORLD_SCOPES[TIER_BOUNDS.findIndex((bound) => prominence >= bound)];
 }

@@ -24,6 +24,11 @@ export function isAfterKey(score: RawBuilder<number>, { after }: PageRequest): R
   return after ? sql`(${score}, id) < (${after[0]}::float8, ${after[1]})` : sql`true`;
 }
 
+/** Makes `condition` a plain filter, so that the index of another condition drives the scan. */
+export function excludeFromIndexes(condition: RawBuilder<boolean>): RawBuilder<boolean> {
+  return sql`coalesce(${condition}, false)`;
+}
+
 export async function attachPhotos<Item extends SearchItem>(
   database: Database,
   results: SearchResult<Item>[],

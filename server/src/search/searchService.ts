@@ -3,7 +3,7 @@ import type { BoundingBox, SearchQuery, SearchResponse } from '@contract/search'
 
 import { estimatePlaceCount, findCityAt } from './cityLookup';
 import { findEventResults } from './eventResults';
-import { interleaveKinds, mergeByScore } from './mergeResults';
+import { countOtherKindSlots, interleaveKinds, mergeByScore } from './mergeResults';
 import { findPlaceResults } from './placeResults';
 import { encodeCursor, readCursor, type SearchCursor } from './searchCursor';
 import type { SearchArea, SearchPlan } from './searchPlan';
@@ -17,7 +17,7 @@ import { createInvalidInputError, createNotFoundError } from '../http/httpError'
 import { splitSearchWords } from '../text/foldText';
 
 const MIN_DENSE_VIEWPORT_DEGREES = 1;
-const MIN_DENSE_VIEWPORT_PLACE_COUNT = 50_000;
+const MIN_DENSE_VIEWPORT_PLACE_COUNT = 20_000;
 
 const FIND_RESULTS = { place: findPlaceResults, walk: findWalkResults, event: findEventResults };
 
@@ -66,15 +66,20 @@ async function findPage(
   cursor: SearchCursor,
   limit: number,
 ): Promise<Omit<SearchResponse, 'city'>> {
-  async function findResults(kind: ItemKind): Promise<SearchResult[]> {
+  async function findResults(kind: ItemKind, count: number): Promise<SearchResult[]> {
     if (!listKinds(plan).includes(kind)) return [];
-    return FIND_RESULTS[kind](database, plan, { after: cursor.lastKeys[kind], limit: limit + 1 });
+    return FIND_RESULTS[kind](database, plan, { after: cursor.lastKeys[kind], limit: count });
   }
 
-  const [place, walk, event] = await Promise.all([
-    findResults('place'),
-    findResults('walk'),
-    findResults('event'),
+  // One result beyond the page shows whether another page follows.
+  const resultCount = limit + 1;
+  const place = await findResults('place', resultCount);
+  const otherCount = plan.distanceOrigin
+    ? resultCount
+    : countOtherKindSlots(resultCount, place.length);
+  const [walk, event] = await Promise.all([
+    findResults('walk', otherCount),
+    findResults('event', otherCount),
   ]);
   const results = plan.distanceOrigin
     ? mergeByScore({ place, walk, event })

@@ -1,17 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { findTag } from './placeTags';
 import { findCorrections } from './typoCorrection';
 import type { Database } from '../database/database';
 import { listSpellings, splitSearchWords } from '../text/foldText';
 
 const MAX_TERM_COUNT = 8;
-const MIN_PREFIX_LENGTH = 4;
+/** After a query finds nothing, any of its words of this length may be unfinished. */
+const MIN_INNER_PREFIX_LENGTH = 4;
 const STOP_WORDS = new Set(splitSearchWords('the of in and at near me el al في'));
 
 /** One word of a query. A result matches every term, each in any of the ways listed here. */
 export type SearchTerm = {
   word: string;
   isPrefix: boolean;
-  tag: string;
+  tags: string[];
   corrections: string[];
 };
 
@@ -31,8 +34,8 @@ export function createSearchText(words: string[]): SearchText {
     phrase: words.join(' '),
     terms: termWords.slice(0, MAX_TERM_COUNT).map((word) => ({
       word,
-      isPrefix: word === words.at(-1) || word.length >= MIN_PREFIX_LENGTH,
-      tag: findTag(word) ?? word,
+      isPrefix: word === words.at(-1),
+      tags: [...new Set([word, findTag(word) ?? word])],
       corrections: [],
     })),
     cityNameCorrections: [],
@@ -44,21 +47,29 @@ export function isTagQuery({ terms }: SearchText): boolean {
   return terms.every(({ word }) => findTag(word));
 }
 
-/** Returns `text` with its corrections, or undefined if it has none. */
+export function removeTags(text: SearchText): SearchText {
+  return { ...text, terms: text.terms.map((term) => ({ ...term, tags: [] })) };
+}
+
+/** Returns a copy of `text` that tolerates typos, or undefined if that would match no more. */
 export async function correctSearchText(
   database: Database,
   text: SearchText,
 ): Promise<SearchText | undefined> {
+  if (isTagQuery(text)) return undefined;
   const words = text.terms.map(({ word }) => word).filter((word) => !findTag(word));
-  if (words.length === 0) return undefined;
   const cityName = text.phrase.replaceAll(' ', '');
   const correctionsByWord = await findCorrections(database, [...new Set([...words, cityName])]);
-  if ([...correctionsByWord.values()].flat().length === 0) return undefined;
-  const terms = text.terms.map((term) => ({
-    ...term,
-    corrections: correctionsByWord.get(term.word) ?? [],
-  }));
-  return { ...text, terms, cityNameCorrections: correctionsByWord.get(cityName) ?? [] };
+  const correctedText = {
+    phrase: text.phrase,
+    terms: text.terms.map((term) => ({
+      ...term,
+      isPrefix: term.isPrefix || term.word.length >= MIN_INNER_PREFIX_LENGTH,
+      corrections: correctionsByWord.get(term.word) ?? [],
+    })),
+    cityNameCorrections: correctionsByWord.get(cityName) ?? [],
+  };
+  return isDeepStrictEqual(correctedText, text) ? undefined : correctedText;
 }
 
 /** Matches a walk or an event, which the text index does not hold, by its `titles` and its `tag`. */
@@ -66,7 +77,7 @@ export function matchesTitles({ terms }: SearchText, titles: string[], tag: stri
   const titleWords = titles.flatMap(listSpellings).flatMap((spelling) => spelling.split(' '));
   return terms.every(
     (term) =>
-      term.tag === tag ||
+      term.tags.includes(tag) ||
       titleWords.some((word) => word.startsWith(term.word) || term.corrections.includes(word)),
   );
 }

@@ -2,10 +2,11 @@ import type { SuggestQuery, SuggestResponse } from '@contract/search';
 
 import { MIN_MAJOR_POPULATION } from './cityEntries';
 import { findCityIdsNear } from './cityLookup';
+import { findCityMention, findMatchesInCity } from './cityMention';
 import { getPosition } from './geography';
-import { findNameMatches, type NameMatches } from './nameMatches';
+import { type CityMatch, findNameMatches, type NameMatches, type PlaceMatch } from './nameMatches';
 import { MIN_FAMOUS_PROMINENCE, PROMINENT_SCOPES, WORLD_SCOPES } from './scopes';
-import { createSearchText, isTagQuery } from './searchText';
+import { createSearchText, isTagQuery, type SearchText } from './searchText';
 import { createCitySummary, getCityName } from '../cities/cityPresenter';
 import type { Database } from '../database/database';
 import { createPlaceSummary } from '../places/placePresenter';
@@ -19,12 +20,37 @@ async function findLocalCityIds(database: Database, query: SuggestQuery): Promis
   return position ? findCityIdsNear(database, position, MAX_NEARBY_CITY_COUNT) : [];
 }
 
+function getWorldScopes(text: SearchText, cityIds: string[]): string[] {
+  if (cityIds.length === 0) return WORLD_SCOPES;
+  return isTagQuery(text) ? [] : PROMINENT_SCOPES;
+}
+
+/** Beside matching places, a city without any is listed only if it is large or fully named. */
+function filterCities({ text, cities, places }: NameMatches): CityMatch[] {
+  return cities.filter((city) => {
+    if (city.place_count > 0 || places.length === 0) return true;
+    return !isTagQuery(text) && (city.is_whole_name || city.population >= MIN_MAJOR_POPULATION);
+  });
+}
+
 /** `Trevi` is a town, but whoever types it most likely means the fountain. */
-function findNamedCityId({ text, cities: [city], places }: NameMatches): string | null {
+function findNamedCityId({ text, cities, places }: NameMatches, cityIds: string[]): string | null {
+  const [city] = cities;
   if (!city?.is_whole_name || isTagQuery(text)) return null;
   const minProminence = city.population >= MIN_MAJOR_POPULATION ? MIN_FAMOUS_PROMINENCE : 0;
-  const mayMeanPlace = places.some(({ prominence }) => prominence >= minProminence);
+  const mayMeanPlace = places.some(
+    (place) => place.prominence >= minProminence || cityIds.includes(place.city_id),
+  );
   return city.place_count > 0 || !mayMeanPlace ? city.id : null;
+}
+
+/** Reads `colosseum rome` as `colosseum` in Rome. */
+async function findPlacesInMentionedCity(
+  database: Database,
+  words: string[],
+): Promise<PlaceMatch[]> {
+  const mention = words.length > 1 ? await findCityMention(database, words) : undefined;
+  return mention?.otherWords.length ? (await findMatchesInCity(database, mention)).places : [];
 }
 
 /** Suggests cities, then local places followed by prominent places elsewhere. */
@@ -34,16 +60,17 @@ export async function findSuggestions(
 ): Promise<SuggestResponse> {
   const words = splitSearchWords(query.q);
   if (words.length === 0) return { cities: [], places: [], namedCityId: null };
+  const text = createSearchText(words);
   const cityIds = await findLocalCityIds(database, query);
-  const matches = await findNameMatches(database, createSearchText(words), {
-    cityIds,
-    worldScopes: cityIds.length > 0 ? PROMINENT_SCOPES : WORLD_SCOPES,
-  });
+  const worldScopes = getWorldScopes(text, cityIds);
+  const matches = await findNameMatches(database, text, { cityIds, worldScopes });
+  const places =
+    matches.places.length > 0 ? matches.places : await findPlacesInMentionedCity(database, words);
   return {
-    cities: matches.cities.map((city) => createCitySummary(city, query.lang)),
-    places: matches.places.map((place) =>
+    cities: filterCities(matches).map((city) => createCitySummary(city, query.lang)),
+    places: places.map((place) =>
       createPlaceSummary(place, getCityName(place.city, query.lang), query.lang),
     ),
-    namedCityId: findNamedCityId(matches),
+    namedCityId: findNamedCityId(matches, cityIds),
   };
 }

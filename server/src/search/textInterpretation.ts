@@ -1,20 +1,13 @@
-import {
-  findCitiesByName,
-  findCityIdsInBox,
-  findCityIdsNear,
-  type NamedCityRow,
-} from './cityLookup';
+import { findCityIdsInBox, findCityIdsNear } from './cityLookup';
+import { type CityMention, findCityMention, findMatchesInCity } from './cityMention';
 import { findNameMatches, type PlaceMatch } from './nameMatches';
 import { FAMOUS_SCOPES, PROMINENT_SCOPES, WORLD_SCOPES } from './scopes';
 import type { SearchArea, TextSearch } from './searchPlan';
 import { createSearchText, isTagQuery, type SearchText } from './searchText';
-import { createCitySummary } from '../cities/cityPresenter';
 import type { CitySummaryRow } from '../cities/cityRepository';
 import type { Database } from '../database/database';
-import { splitSearchWords } from '../text/foldText';
 
 const MAX_SEARCHED_CITY_COUNT = 100;
-const MAX_CITY_NAME_WORD_COUNT = 4;
 
 export type Interpretation = {
   area: SearchArea;
@@ -22,8 +15,6 @@ export type Interpretation = {
   /** The city that the text names. It replaces the area of the request. */
   namedCity?: CitySummaryRow;
 };
-
-type CityMention = { city: NamedCityRow; otherWords: string[] };
 
 async function findCityIds(database: Database, area: SearchArea): Promise<string[]> {
   switch (area.kind) {
@@ -43,45 +34,25 @@ function getWorldScopes(area: SearchArea, text: SearchText): string[] {
   return area.kind === 'viewport' || isTagQuery(text) ? [] : PROMINENT_SCOPES;
 }
 
-function isCountryName(words: string[], city: CitySummaryRow): boolean {
-  return (['en', 'ar'] as const).some((language) => {
-    const { countryName } = createCitySummary(city, language);
-    return splitSearchWords(countryName).join() === words.join();
-  });
-}
-
-/** Finds the best city whose name is all of `words`, or their start or end if it has places. */
-async function findCityMention(
-  database: Database,
-  words: string[],
-): Promise<CityMention | undefined> {
-  const otherWordsByName = new Map<string, string[]>();
-  for (let count = 1; count <= MAX_CITY_NAME_WORD_COUNT; count += 1) {
-    otherWordsByName.set(words.slice(0, count).join(''), words.slice(count));
-    otherWordsByName.set(words.slice(-count).join(''), words.slice(0, -count));
-  }
-  const cities = await findCitiesByName(database, [...otherWordsByName.keys()]);
-  return cities
-    .map((city) => {
-      const otherWords = otherWordsByName.get(city.matched_name) ?? [];
-      return { city, otherWords: isCountryName(otherWords, city) ? [] : otherWords };
-    })
-    .find(({ city, otherWords }) => city.place_count > 0 || otherWords.length === 0);
-}
-
 /** Returns undefined if the words beside the city's name match nothing in that city. */
 async function searchMentionedCity(
   database: Database,
-  { city, otherWords }: CityMention,
+  mention: CityMention,
   phrase: string,
 ): Promise<Interpretation | undefined> {
+  const { city, otherWords } = mention;
   const area: SearchArea = { kind: 'city', cityId: city.id };
   if (otherWords.length === 0) return { area, namedCity: city };
-  const scopes = { cityIds: [city.id], worldScopes: [] };
-  const typedText = { ...createSearchText(otherWords), phrase };
-  const { text, places } = await findNameMatches(database, typedText, scopes);
+  const { text, places } = await findMatchesInCity(database, mention);
   if (places.length === 0) return undefined;
-  return { area, namedCity: city, textSearch: { text, ...scopes, needsWholeName: false } };
+  // The whole query stays the phrase, so that `Museo di Roma` ranks that museum first.
+  const textSearch = {
+    text: { ...text, phrase },
+    cityIds: [city.id],
+    worldScopes: [],
+    needsWholeName: false,
+  };
+  return { area, namedCity: city, textSearch };
 }
 
 /** `Pizzeria Napoli` in Berlin means the pizzeria, but `Naples` means the city anywhere. */

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { isTagQuery, type SearchTerm, type SearchText } from './searchText';
+import { MIN_CORRECTED_PREFIX_LENGTH } from './typoCorrection';
 
 const WHOLE_NAME_BONUS = 300;
 const NAME_START_BONUS = 50;
@@ -10,27 +11,38 @@ const MIN_LONG_WORD_LENGTH = 7;
 const LONG_WORD_TYPO_PENALTY = 200;
 const SHORT_WORD_TYPO_PENALTY = 1000;
 
-/** A shorter prefix matches so much of the index that it is cheaper to check on each candidate. */
-const MIN_INDEXED_PREFIX_LENGTH = 3;
+const MAX_UNINDEXED_PREFIX_LENGTH = 2;
 
 export function hasLongTerm({ terms }: SearchText): boolean {
   return terms.some(({ word }) => word.length >= MIN_LONG_WORD_LENGTH);
 }
 
-/** Returns the term that is checked against `names` instead of the index, if there is one. */
+/**
+ * Returns the term, if any, that is checked against `names` instead of the index: a short prefix
+ * matches much of the index, while each other term leaves fewer candidates to check.
+ */
 function findUnindexedTerm({ terms }: SearchText): SearchTerm | undefined {
-  if (terms.length === 1) return undefined;
-  return terms.find(({ word, isPrefix }) => isPrefix && word.length < MIN_INDEXED_PREFIX_LENGTH);
+  const maxLength = Math.min(terms.length - 1, MAX_UNINDEXED_PREFIX_LENGTH);
+  return terms.find(({ word, isPrefix }) => isPrefix && word.length <= maxLength);
 }
 
 /** Returns the `tsquery` for `text` in `scope`. Search words and IDs hold no quote or backslash. */
 function formatTextQuery(text: SearchText, scope: string): string {
+  function formatLexeme(word: string, isPrefix: boolean): string {
+    return `'${scope}:${word}'${isPrefix ? ':*' : ''}`;
+  }
+
   const unindexedTerm = findUnindexedTerm(text);
   return text.terms
     .filter((term) => term !== unindexedTerm)
-    .map(({ word, isPrefix, tag, corrections }) => {
-      const alternatives = [`#${tag}`, ...corrections].map((lexeme) => `'${scope}:${lexeme}'`);
-      return `('${scope}:${word}'${isPrefix ? ':*' : ''} | ${alternatives.join(' | ')})`;
+    .map(({ word, isPrefix, tags, corrections }) => {
+      const isLongPrefix = isPrefix && word.length >= MIN_CORRECTED_PREFIX_LENGTH;
+      const alternatives = [
+        formatLexeme(word, isPrefix),
+        ...tags.map((tag) => formatLexeme(`#${tag}`, false)),
+        ...corrections.map((correction) => formatLexeme(correction, isLongPrefix)),
+      ];
+      return `(${alternatives.join(' | ')})`;
     })
     .join(' & ');
 }

@@ -7,6 +7,13 @@ import { PREPARED } from '../database/preparedStatements';
 /** Shorter words and numbers are one edit away from too many others. */
 const CORRECTABLE_WORD = /^[a-z\u0621-\u064a]{4,24}$/;
 
+export const MIN_CORRECTED_PREFIX_LENGTH = 6;
+
+/** Returns the prefixes of `word` that let a typo be corrected before the word is finished. */
+export function listCorrectablePrefixes(word: string): string[] {
+  return [...word].map((_, length) => word.slice(0, length)).slice(MIN_CORRECTED_PREFIX_LENGTH);
+}
+
 /** Two words that are one typo apart always share one of these variants. */
 function listVariants(word: string): string[] {
   const deletions = [...word].map((_, index) => word.slice(0, index) + word.slice(index + 1));

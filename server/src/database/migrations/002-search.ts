@@ -17,9 +17,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       include (category, amenity_mask, location);
     create index on search_places (prominence, id) include (category, amenity_mask, location);
     create index on search_places using gist (location)
-      include (id, category, amenity_mask, prominence) where prominence >= 400;
+      include (id, city_id, category, amenity_mask, prominence) where prominence >= 400;
     create index on search_places using gist (location)
-      include (id, category, amenity_mask, prominence) where prominence < 400;
+      include (id, city_id, category, amenity_mask, prominence) where prominence < 400;
 
     create table search_city_names (
       city_id text collate "C" not null,
