@@ -16,7 +16,12 @@ export function KeyboardAvoidingArea({ children }: PropsWithChildren): ReactNode
   }
 
   return (
-    <View ref={viewRef} style={FILL_STYLE} onLayout={measureTopOffset}>
+    <View
+      ref={viewRef}
+      testID="keyboard-avoiding-frame"
+      style={FILL_STYLE}
+      onLayout={measureTopOffset}
+    >
       <KeyboardAvoidingView
         testID="keyboard-avoiding-area"
         behavior="padding"

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { RequestError } from '@/api/requestError';
 import { sendScan } from '@/api/sendScan';
 import { restartScan, type Scan } from '@/database/scanRepository';
+import { Section } from '@/design-system/Section';
 import { Skeleton, SkeletonBlock } from '@/design-system/Skeleton';
 import { StatusMessage } from '@/design-system/StatusMessage';
-import { Typography } from '@/design-system/Typography';
 import { formatMessage } from '@/i18n/formatMessage';
 
 import { ScanReading } from './ScanReading';
@@ -34,18 +33,14 @@ function ScanFailure({ scan }: ScanOutcomeProps): ReactNode {
 }
 
 function ScanProgress(): ReactNode {
-  const label = formatMessage('scan.result.pending');
   return (
-    <View className="mt-7">
-      <Skeleton accessibilityLabel={label}>
-        <Typography variant="section" color="accent">
-          {label}
-        </Typography>
+    <Section title={formatMessage('scan.result.pending')}>
+      <Skeleton accessibilityLabel={formatMessage('common.loading')}>
         <SkeletonBlock className="h-4" />
         <SkeletonBlock className="h-4" />
         <SkeletonBlock className="h-4 w-2/3" />
       </Skeleton>
-    </View>
+    </Section>
   );
 }
 
