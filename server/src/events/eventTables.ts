@@ -1,4 +1,4 @@
-import type { JSONColumnType, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 import type { Localized } from '../places/placeTables';
 
@@ -12,6 +12,8 @@ export type EventTables = {
     calendar_id: string | null;
     city_id: string;
     title: JSONColumnType<Localized<string>>;
+    /** The search terms of `title`, from `formatTitleTerms`. */
+    title_terms: Generated<string>;
     description: JSONColumnType<Localized<string>>;
     starts_at: Date;
     ends_at: Date | null;

@@ -8,6 +8,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       calendar_id text collate "C",
       city_id text collate "C" not null references cities,
       title jsonb not null,
+      title_terms tsvector not null default '',
       description jsonb not null,
       starts_at timestamptz not null,
       ends_at timestamptz,
@@ -22,6 +23,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on events (city_id, listed_until);
     create index on events (series_id, starts_at);
+    create index on events using gin (title_terms) with (fastupdate = off);
     create index on events using gist (point(lng, lat));
   `.execute(database);
 }

@@ -12,6 +12,8 @@ export type CalendarEvent = VEvent & { additionalDates: DateWithTimeZone[] };
 /** Captures the name, the parameters and the comma-separated values of a date property. */
 const DATE_LINE_PATTERN = /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)(;.*)?:([^:\n]+)$/gm;
 const DATE_VALUE_PATTERN = /^\d{8}(T\d{6}Z?)?$/;
+/** node-ical ignores these forms, which would give wrong dates. */
+const UNSUPPORTED_RECURRENCE_PATTERN = /^EXRULE[:;]|^RECURRENCE-ID.*;RANGE=|^RRULE[^]*^RRULE/m;
 
 const resolvedZoneByTzid = new Map<string, string | undefined>();
 
@@ -30,8 +32,8 @@ function isKnownTimeZone(timeZone: string | undefined): boolean {
 
 /** Returns the IANA zone of an IANA name, a Windows name or a path that ends in an IANA name. */
 function resolveTzid(tzid: string): string | undefined {
-  // node-ical answers Outlook's unnamed zones with the zone of the process.
-  if (/^(tzone:|Customized Time Zone|\(no TZ)/.test(tzid)) return undefined;
+  // node-ical answers Outlook's unnamed zones with the zone of the process, and BST with Dhaka.
+  if (/^(tzone:|Customized Time Zone|\(no TZ|[A-Z]ST$)/.test(tzid)) return undefined;
   if (!resolvedZoneByTzid.has(tzid)) {
     const { start } = parseComponent(`DTSTART;TZID="${tzid}":20000101T120000`);
     const pathSuffix = tzid.split('/').slice(-2).join('/');
@@ -62,15 +64,14 @@ function normalizeDateLines(properties: string, defaultTimeZone: string): string
   );
 }
 
-/** Exchange ends an all-day rule at the last day's midnight in UTC, which node-ical cuts to a day early. */
+/**
+ * Exports end an all-day rule at a local day boundary written in UTC, of which node-ical keeps the
+ * UTC date. A UTC day boundary already names the intended date.
+ */
 function normalizeAllDayUntil(properties: string, timeZone: string): string {
   if (!/^DTSTART:\d{8}$/m.test(properties)) return properties;
-  return properties.replace(
-    /^(RRULE.*UNTIL=)(\d{8}T\d{4}00Z)/m,
-    (_match, prefix: string, until: string) => {
-      const localDay = lightFormat(new TZDate(parseISO(until), timeZone), 'yyyyMMdd');
-      return prefix + (localDay > until ? localDay : until);
-    },
+  return properties.replace(/(?<=[:;]UNTIL=)\d{8}T(?!000000|235959)\d{6}Z/, (until) =>
+    lightFormat(new TZDate(parseISO(until), timeZone), 'yyyyMMdd'),
   );
 }
 
@@ -87,6 +88,9 @@ function addImpliedMonthDay(properties: string): string {
 /** Parses the unfolded `properties` of one VEVENT. Floating times are read in `defaultTimeZone`. */
 export function parseCalendarEvent(properties: string, defaultTimeZone: string): CalendarEvent {
   if (!/^DTSTART.*:\d/m.test(properties)) throw new SkippedRecordError('DTSTART is missing');
+  if (UNSUPPORTED_RECURRENCE_PATTERN.test(properties)) {
+    throw new SkippedRecordError('EXRULE, RANGE and a second RRULE are not supported');
+  }
   try {
     const zonedProperties = normalizeDateLines(properties, defaultTimeZone);
     const normalizedProperties = addImpliedMonthDay(

@@ -5,6 +5,7 @@ import { HORIZON_DAYS, listOccurrences, type Occurrence } from './occurrences';
 import type { VenueFinder } from './venueFinder';
 import type { CityRow } from '../../cities/cityTables';
 import type { EventRow } from '../../events/eventTables';
+import { formatTitleTerms } from '../../search/titleTerms';
 import { countSkipped, type ImportSummary } from '../importSummary';
 
 export type CalendarImport = {
@@ -53,6 +54,7 @@ async function createEventRow(
     calendar_id: calendar.id,
     city_id: city.id,
     title: content.title,
+    title_terms: formatTitleTerms(content.title, 'event'),
     description: content.description,
     starts_at: occurrence.startsAt,
     ends_at: occurrence.endsAt,

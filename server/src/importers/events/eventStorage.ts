@@ -6,6 +6,7 @@ import type { EventRow } from '../../events/eventTables';
 
 const CONTENT_COLUMNS: (keyof EventRow)[] = [
   'title',
+  'title_terms',
   'description',
   'starts_at',
   'ends_at',

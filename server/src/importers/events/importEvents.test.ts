@@ -126,6 +126,10 @@ test.each([
   ['RRULE repeats more often than hourly', [...CONCERT, 'RRULE:FREQ=SECONDLY']],
   ['a date or RRULE is invalid', [...CONCERT, 'RRULE:FREQ=SOMETIMES']],
   ['DTSTART is not an iCalendar date', ['SUMMARY:Concert', 'DTSTART:20270231T200000']],
+  [
+    'EXRULE, RANGE and a second RRULE are not supported',
+    [...WEEKLY_CONCERT, 'EXRULE:FREQ=MONTHLY'],
+  ],
   ['DTSTART is missing', ['SUMMARY:Concert']],
   ['SUMMARY is missing', ['DTSTART:20270305']],
   ['marked private', [...CONCERT, 'CLASS:PRIVATE']],

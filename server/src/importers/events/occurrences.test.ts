@@ -31,6 +31,16 @@ describe.each(['UTC', 'Pacific/Kiritimati', 'America/Los_Angeles'])('with TZ=%s'
     ['UTC', ':20270701T200000Z', '2027-07-01T20:00'],
     ['an IANA zone', ';TZID=America/Chicago:20270701T120000', '2027-07-01T17:00'],
     ['a Windows zone', ';TZID="Tokyo Standard Time":20270701T200000', '2027-07-01T11:00'],
+    [
+      'a Windows display name',
+      ';TZID="(UTC+09:00) Osaka, Sapporo, Tokyo":20270701T200000',
+      '2027-07-01T11:00',
+    ],
+    [
+      "an ambiguous abbreviation as the city's zone",
+      ';TZID=BST:20270701T200000',
+      '2027-07-01T18:00',
+    ],
     ['a prefixed zone', ';TZID=/example.org/2005_1/Asia/Tokyo:20270701T200000', '2027-07-01T11:00'],
     ["an unknown zone as the city's", ';TZID=Local:20270701T200000', '2027-07-01T18:00'],
     [

@@ -134,6 +134,12 @@ test('shouldReplace deletes an unlisted photo with its files', async () => {
   expect(listPhotoFiles()).toHaveLength(2);
 });
 
+test('shouldReplace empties the gallery of a row that has only an ID', async () => {
+  await importRows(['osm-n1,a.svg,A,CC0,']);
+  await importRows(['osm-n1'], { shouldReplace: true });
+  expect(await listAuthors()).toEqual([]);
+});
+
 test('shouldReplace deletes nothing when a row of the gallery is skipped', async () => {
   await importRows(['osm-n1,a.svg,A,CC0,']);
   await importRows(['osm-n1,missing.svg,B,CC0,'], { shouldReplace: true });
