@@ -18,6 +18,7 @@ import { createCityRouter } from '../../../server/src/cities/cityRouter';
 import type { Database } from '../../../server/src/database/database';
 import type { EventRow } from '../../../server/src/events/eventTables';
 import { createPlaceRouter } from '../../../server/src/places/placeRouter';
+import { formatTitleTerms } from '../../../server/src/search/titleTerms';
 import type { WalkRow } from '../../../server/src/walks/walkTables';
 
 type SearchTestContext = {
@@ -69,6 +70,7 @@ export async function insertWalk(
       origin: 'guide',
       title: JSON.stringify(title),
       description: JSON.stringify(description),
+      title_terms: formatTitleTerms(title, 'walk'),
       stop_place_ids: [],
       lat: ROME.lat,
       lng: ROME.lng,
@@ -99,6 +101,7 @@ export async function insertEvent(
       city_id: ROME.id,
       title: JSON.stringify(title),
       description: JSON.stringify(description),
+      title_terms: formatTitleTerms(title, 'event'),
       starts_at,
       listed_until: addHours(starts_at, 2),
       is_all_day: false,

@@ -6,7 +6,7 @@ import type { EventItem } from '@contract/searchItems';
 import { selectDistance } from './geography';
 import { isInArea, type SearchPlan } from './searchPlan';
 import { isAfterKey, type PageRequest, type SearchResult } from './searchResults';
-import { findIdsByTitle } from './titleMatches';
+import { matchesTitle } from './titleMatches';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
 import { getEventTime } from '../events/eventPresenter';
@@ -75,18 +75,9 @@ export async function findEventResults(
   page: PageRequest,
 ): Promise<SearchResult<EventItem>[]> {
   const score = selectScore(plan);
-  const isUpcoming = isUpcomingInArea(plan);
   const conditions = [isAfterKey(score, page)];
   if (plan.amenities.length > 0) {
     conditions.push(sql`(select amenities ${FROM_VENUE}) @> ${plan.amenities}`);
-  }
-  if (plan.textSearch) {
-    const candidates = sql`
-      select distinct on (series_id) series_id as id, title from events
-      where ${isUpcoming} order by series_id, starts_at`;
-    const seriesIds = await findIdsByTitle(database, candidates, plan.textSearch.text, 'event');
-    if (seriesIds.length === 0) return [];
-    conditions.push(sql`series_id = any(${seriesIds})`);
   }
   const isCalendar =
     plan.category === 'event' && !plan.distanceOrigin && plan.area.kind !== 'viewport';
@@ -99,7 +90,8 @@ export async function findEventResults(
       ) as venue
     from (
       select distinct on (${cardKey}) * from events
-      where ${isUpcoming} order by ${cardKey}, starts_at, id
+      where ${isUpcomingInArea(plan)} and ${matchesTitle(plan)}
+      order by ${cardKey}, starts_at, id
     ) events
     where ${sql.join(conditions, sql` and `)}
     order by score desc, id desc limit ${page.limit} ${PREPARED}

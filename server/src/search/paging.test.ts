@@ -44,7 +44,7 @@ async function collectIds(query) {
 }
 
 test('pages of any size concatenate to the whole list', async () => {
-  const areas = [POSITION, { cityId: ROME.id }, { bbox: '12,41,13,43' }, {}];
+  const areas = [POSITION, { cityId: ROME.id }, { bbox: '12,41,13,43' }, { q: 'forum' }];
   const queries = areas
     .flatMap((area) => [area, { ...area, ...POSITION, sort: 'distance' }])
     .flatMap((query) => [query, { ...query, q: 'forum' }]);

@@ -53,10 +53,10 @@ async function resolveArea(
   return { area: { kind: 'world' } };
 }
 
-function listKinds({ area, category }: SearchPlan): ItemKind[] {
+function listKinds({ area, category, textSearch }: SearchPlan): ItemKind[] {
   if (category === 'walk' || category === 'event') return [category];
-  const isDense = area.kind === 'viewport' && area.isDense;
-  return category || isDense ? ['place'] : ['place', 'walk', 'event'];
+  const isDense = area.kind === 'world' || (area.kind === 'viewport' && area.isDense);
+  return category || (isDense && !textSearch) ? ['place'] : ['place', 'walk', 'event'];
 }
 
 /** Each kind is paged by its own key, and the cursor holds all three. */

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { findTag } from './placeTags';
 import { findCorrections } from './typoCorrection';
 import type { Database } from '../database/database';
-import { listSpellings, splitSearchWords } from '../text/foldText';
+import { splitSearchWords } from '../text/foldText';
 
 const MAX_TERM_COUNT = 8;
 /** After a query finds nothing, any of its words of this length may be unfinished. */
@@ -70,14 +70,4 @@ export async function correctSearchText(
     cityNameCorrections: correctionsByWord.get(cityName) ?? [],
   };
   return isDeepStrictEqual(correctedText, text) ? undefined : correctedText;
-}
-
-/** Matches a walk or an event, which the text index does not hold, by its `titles` and its `tag`. */
-export function matchesTitles({ terms }: SearchText, titles: string[], tag: string): boolean {
-  const titleWords = titles.flatMap(listSpellings).flatMap((spelling) => spelling.split(' '));
-  return terms.every(
-    (term) =>
-      term.tags.includes(tag) ||
-      titleWords.some((word) => word.startsWith(term.word) || term.corrections.includes(word)),
-  );
 }

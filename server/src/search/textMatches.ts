@@ -26,15 +26,13 @@ function findUnindexedTerm({ terms }: SearchText): SearchTerm | undefined {
   return terms.find(({ word, isPrefix }) => isPrefix && word.length <= maxLength);
 }
 
-/** Returns the `tsquery` for `text` in `scope`. Search words and IDs hold no quote or backslash. */
-function formatTextQuery(text: SearchText, scope: string): string {
+/** Returns the `tsquery` for `terms` in `scope`. Search words and IDs hold no quote or backslash. */
+export function formatTextQuery(terms: SearchTerm[], scope: string): string {
   function formatLexeme(word: string, isPrefix: boolean): string {
     return `'${scope}:${word}'${isPrefix ? ':*' : ''}`;
   }
 
-  const unindexedTerm = findUnindexedTerm(text);
-  return text.terms
-    .filter((term) => term !== unindexedTerm)
+  return terms
     .map(({ word, isPrefix, tags, corrections }) => {
       const isLongPrefix = isPrefix && word.length >= MIN_CORRECTED_PREFIX_LENGTH;
       const alternatives = [
@@ -49,7 +47,8 @@ function formatTextQuery(text: SearchText, scope: string): string {
 
 /** Returns a FROM item with one row of `text_query` and `scope_number` for each of `scopes`. */
 export function selectScopes(text: SearchText, scopes: string[]): RawBuilder<unknown> {
-  const textQueries = scopes.map((scope) => formatTextQuery(text, scope));
+  const indexedTerms = text.terms.filter((term) => term !== findUnindexedTerm(text));
+  const textQueries = scopes.map((scope) => formatTextQuery(indexedTerms, scope));
   return sql`unnest(${textQueries}::tsquery[]) with ordinality scopes (text_query, scope_number)`;
 }
 

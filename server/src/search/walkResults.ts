@@ -6,7 +6,7 @@ import type { WalkItem } from '@contract/searchItems';
 import { selectDistance } from './geography';
 import { isInArea, type SearchPlan } from './searchPlan';
 import { isAfterKey, type PageRequest, type SearchResult } from './searchResults';
-import { findIdsByTitle } from './titleMatches';
+import { matchesTitle } from './titleMatches';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
 import { selectPlaceId } from '../places/placeRepository';
@@ -46,16 +46,13 @@ export async function findWalkResults(
   page: PageRequest,
 ): Promise<SearchResult<WalkItem>[]> {
   const score = selectScore(plan);
-  const isListedInArea = sql<boolean>`is_listed and ${isInArea(plan.area, LOCATION)}`;
-  const conditions = [isListedInArea, isAfterKey(score, page)];
+  const conditions = [
+    sql`is_listed`,
+    isInArea(plan.area, LOCATION),
+    matchesTitle(plan),
+    isAfterKey(score, page),
+  ];
   if (plan.amenities.length > 0) conditions.push(sql`${AMENITIES} @> ${plan.amenities}`);
-  if (plan.textSearch) {
-    const candidates = sql`
-      select id, title from walks where ${isListedInArea} order by prominence desc, id`;
-    const ids = await findIdsByTitle(database, candidates, plan.textSearch.text, 'walk');
-    if (ids.length === 0) return [];
-    conditions.push(sql`id = any(${ids})`);
-  }
   const { rows } = await sql<WalkCardRow>`
     select id, city_id, title, lat, lng, total_meters, total_minutes, ${score} as score,
       cardinality(stop_place_ids) as stop_count, ${AMENITIES} as amenities,
