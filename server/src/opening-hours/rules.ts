@@ -16,6 +16,8 @@ export type Rule = {
 const MAX_VALUE_LENGTH = 1000;
 const MAX_CACHED_VALUE_COUNT = 20_000;
 
+const COMMENT_PATTERN = /"[^"]*"/g;
+
 /** A comma separates rules only between the end of a rule and a day selector. */
 const SEPARATOR_PATTERN =
   / ?(;|\|\||(?<=:\d\d|24\/7|[+)"]|sunrise|sunset|dawn|dusk),(?= ?(?:[A-Z"]|week|easter|\d{4}))|(?<=off|closed|open|unknown|"),) ?/;
@@ -49,7 +51,7 @@ function getState({ keyword, timeSpans, comment }: Record<string, string>): Rule
 
 /** Splits a value in canonical syntax. Returns no rules for any other value. */
 function splitRules(value: string): Rule[] {
-  const parts = [';', ...value.replace(/"[^"]*"/g, '""').split(SEPARATOR_PATTERN)];
+  const parts = [';', ...value.replace(COMMENT_PATTERN, '""').split(SEPARATOR_PATTERN)];
   const rules: Rule[] = [];
   for (let index = 0; index < parts.length; index += 2) {
     if (parts[index + 1] === '') continue;
@@ -66,7 +68,8 @@ function splitRules(value: string): Rule[] {
 }
 
 function readRules(value: string): Rule[] {
-  if (hasAmbiguousClockTime(value)) return [];
+  // The library reads `except` as `off`, which closes the days before it, not those after it.
+  if (hasAmbiguousClockTime(value) || /except/i.test(value.replace(COMMENT_PATTERN, ''))) return [];
   // Most values are canonical weekly hours, which need no normalization: it takes about 1 ms.
   const rules = splitRules(value);
   const isWeekly = rules.every(({ daySelector }) => WEEKLY_SELECTOR_PATTERN.test(daySelector));

@@ -24,6 +24,9 @@ const routePlanner = await createTestRoutePlanner([
   // A terrace that only 50 m of steps reach.
   { tags: STEPS, offsets: [[1000, 0], [1000, -50]] },
   { tags: FOOTWAY, offsets: [[1000, -50], [1000, -70]] },
+  // A terrace that only an escalator reaches.
+  { tags: { ...STEPS, conveying: 'yes' }, offsets: [[1200, 0], [1200, -50]] },
+  { tags: FOOTWAY, offsets: [[1200, -50], [1200, -70]] },
   // A 100 m square with entrances at opposite corners.
   { tags: FOOTWAY, offsets: [[1500, 0], [1500, -50]] },
   {
@@ -85,6 +88,15 @@ test.each([
   ['from', [1000, -50], [900, 0]],
 ])('has no step-free route %s a terrace that only steps reach', async (_direction, from, to) => {
   expect(await findRoute(from, to, { stepFree: true })).toBeNull();
+});
+
+test('names an escalator', async () => {
+  const { steps } = await findRoute([1100, 0], [1200, -70]);
+  expect(steps.map(({ maneuver }) => maneuver)).toContain('escalator');
+});
+
+test('has no step-free route over an escalator', async () => {
+  expect(await findRoute([1100, 0], [1200, -70], { stepFree: true })).toBeNull();
 });
 
 test('crosses a pedestrian square', async () => {

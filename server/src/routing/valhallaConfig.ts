@@ -35,6 +35,12 @@ export function createValhallaConfig(tileSetDirectory: string): ValhallaConfig {
       use_connectivity: false,
       service_defaults: { ...loki.service_defaults, search_cutoff: MAX_SNAP_METERS },
     },
-    thor: { ...thor },
+    thor: {
+      ...thor,
+      // Its times equal those of single routes; the default algorithm's can be much longer.
+      source_to_target_algorithm: 'timedistancematrix',
+      // Seconds of cost that the search goes on after it finds a route. The default suits cars.
+      bidirectional_astar: { ...thor.bidirectional_astar, threshold_delta: 60 },
+    },
   };
 }

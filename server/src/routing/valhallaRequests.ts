@@ -18,18 +18,21 @@ const NO_ROUTE_ERROR_CODES: unknown[] = [154, 171, 442];
 /** How much farther from a position than the nearest footpath a step-free route may end. */
 const STEP_FREE_SNAP_TOLERANCE_METERS = 30;
 
-export function createCosting(stepFree: boolean): Query {
+/** With twice the distance between its farthest positions, this bounds the legs of a matrix. */
+const MATRIX_DETOUR_METERS = 3000;
+
+function createCosting(stepFree: boolean, maxMeters = 2 * MAX_ROUTE_METERS): Query {
   const pedestrian = {
     // The wheelchair type has no access to steps; `step_penalty` would only discourage them.
     type: stepFree ? 'wheelchair' : 'foot',
     walking_speed: WALKING_SPEED_KMH,
-    max_distance: 2 * MAX_ROUTE_METERS,
+    max_distance: Math.ceil(maxMeters),
     use_ferry: 0,
   };
   return { costing: 'pedestrian', costing_options: { pedestrian } };
 }
 
-export function convertToLocation({ lat, lng }: Position): Location {
+function convertToLocation({ lat, lng }: Position): Location {
   return { lat, lon: lng };
 }
 
@@ -74,7 +77,12 @@ export async function requestLegMatrix(
   // One position with no street nearby would fail the whole request.
   const locations = await locatePositions(actor, positions);
   const sources = locations.filter((location) => location !== null);
-  const query = { sources, targets: sources, ...createCosting(stepFree) };
+  const spanMeters = Math.max(
+    ...positions.flatMap((from) => positions.map((to) => calculateDistanceMeters(from, to))),
+  );
+  // Without a bound, one unreachable position makes each source search the whole city.
+  const maxMeters = Math.min(2 * spanMeters + MATRIX_DETOUR_METERS, 2 * MAX_ROUTE_METERS);
+  const query = { sources, targets: sources, ...createCosting(stepFree, maxMeters) };
   const cells: MatrixCell[][] =
     sources.length > 0 ? (await actor.matrix(query)).sources_to_targets : [];
   return locations.map((from) =>

@@ -82,6 +82,25 @@ test('an extract of one district keeps the rest of the city', async () => {
   });
 });
 
+test('routes from one extract into an adjacent one', async () => {
+  const { nodes, ways } = createStreetExtract(createStreetGrid(2000), ROME);
+  const halves = [
+    nodes.filter(({ lng }) => lng <= getOffsetPosition([1000, 0]).lng),
+    nodes.filter(({ lng }) => lng >= getOffsetPosition([1000, 0]).lng),
+  ].map((halfNodes, index) => ({
+    nodes: halfNodes,
+    ways: ways.flatMap(({ id, tags, nodeIds }) => {
+      const halfNodeIds = nodeIds.filter((nodeId) => halfNodes.some((node) => node.id === nodeId));
+      return halfNodeIds.length > 1 ? [{ id: id + index * 1000, tags, nodeIds: halfNodeIds }] : [];
+    }),
+  }));
+
+  await buildTiles({ dataDirectory }, halves.map(writeExtract));
+
+  const query = { from: ROME.origin, to: getOffsetPosition([2000, 0]), stepFree: false };
+  expect(await routePlanner.findRoute(query)).not.toBeNull();
+});
+
 test('replacesAll drops the earlier cities', async () => {
   await buildTiles({ dataDirectory }, [writeCity(ROME)]);
   await buildTiles({ dataDirectory, replacesAll: true }, [writeCity(CAIRO)]);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { constants, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { coversArea, hasStreets } from './extractScan';
+import { coversArea } from './extractScan';
 import { readManifest, type StoredExtract, storeExtract, writeManifest } from './storedExtracts';
 import { runValhallaTool } from './valhallaTools';
 import {
@@ -19,12 +19,6 @@ type BuildOptions = {
   replacesAll?: boolean;
   onProgress?: ProgressListener;
 };
-
-async function openExtract(filePath: string): Promise<PbfFile> {
-  const file = await indexPbfFile(filePath);
-  if (!(await hasStreets(file))) throw new Error(`${filePath}: the extract holds no streets`);
-  return file;
-}
 
 /** Fills `outputDirectory` with `files` and the earlier extracts whose area they do not cover. */
 async function collectExtracts(
@@ -78,7 +72,7 @@ export async function buildTiles(
 ): Promise<ImportSummary> {
   const { dataDirectory, onProgress } = options;
   const files: PbfFile[] = [];
-  for (const filePath of filePaths) files.push(await openExtract(filePath));
+  for (const filePath of filePaths) files.push(await indexPbfFile(filePath));
 
   const previousTileSet = findCurrentTileSet(dataDirectory);
   const version = (previousTileSet?.version ?? 0) + 1;

@@ -1,29 +1,32 @@
-import { copyFile, open, writeFile } from 'node:fs/promises';
+import { open, writeFile } from 'node:fs/promises';
 import { constants, deflateSync } from 'node:zlib';
 
 import Pbf from 'pbf';
 
 import { type PbfFile, readBlock } from '../../importers/osm/pbf/pbfFile';
+import { GROUP_FIELDS } from '../../importers/osm/pbf/primitiveBlock';
+
+type WayEdits = {
+  omittedWayIds: Set<number>;
+  /** These ways gain the tag `wheelchair=no`. */
+  inaccessibleWayIds: Set<number>;
+};
 
 // Field numbers from OpenStreetMap's fileformat.proto and osmformat.proto.
-const FIELDS = {
-  blobType: 1,
-  blobSize: 3,
-  rawSize: 2,
-  zlibData: 3,
-  requiredFeature: 4,
-  group: 2,
-  way: 3,
-  wayId: 1,
-};
+const BLOB_HEADER_FIELDS = { type: 1, dataSize: 3 };
+const BLOB_FIELDS = { rawSize: 2, zlibData: 3 };
+const BLOCK_FIELDS = { stringTable: 1, group: 2 };
+const WAY_FIELDS = { id: 1, keys: 2, values: 3 };
+const REQUIRED_FEATURE_FIELD = 4;
+const STRING_FIELD = 1;
 
 function encodeBlob(type: 'OSMHeader' | 'OSMData', block: Uint8Array): Buffer {
   const blob = new Pbf();
-  blob.writeVarintField(FIELDS.rawSize, block.length);
-  blob.writeBytesField(FIELDS.zlibData, deflateSync(block, { level: constants.Z_BEST_SPEED }));
+  blob.writeVarintField(BLOB_FIELDS.rawSize, block.length);
+  blob.writeBytesField(BLOB_FIELDS.zlibData, deflateSync(block, { level: constants.Z_BEST_SPEED }));
   const header = new Pbf();
-  header.writeStringField(FIELDS.blobType, type);
-  header.writeVarintField(FIELDS.blobSize, blob.pos);
+  header.writeStringField(BLOB_HEADER_FIELDS.type, type);
+  header.writeVarintField(BLOB_HEADER_FIELDS.dataSize, blob.pos);
   const headerLength = Buffer.alloc(4);
   headerLength.writeUInt32BE(header.pos);
   return Buffer.concat([headerLength, header.finish(), blob.finish()]);
@@ -53,39 +56,56 @@ function mapField(
   return Buffer.concat(chunks);
 }
 
-function readWayId(encodedWay: Uint8Array): number {
-  return new Pbf(encodedWay).readFields(
-    (field, way, reader) => {
-      if (field === FIELDS.wayId) way.id = reader.readVarint(true);
-    },
-    { id: 0 },
-  ).id;
+function appendPackedValue(message: Uint8Array, field: number, value: number): Buffer {
+  const writer = new Pbf();
+  writer.writeVarint(value);
+  return mapField(message, field, (values) => Buffer.concat([values, writer.finish()]));
 }
 
-async function* encodeWithoutWays(file: PbfFile, wayIds: Set<number>): AsyncGenerator<Buffer> {
+function readWayId(encodedWay: Uint8Array): number {
+  let wayId = 0;
+  new Pbf(encodedWay).readFields((field, _result, reader) => {
+    if (field === WAY_FIELDS.id) wayId = reader.readVarint(true);
+  }, undefined);
+  return wayId;
+}
+
+function editBlock(block: Uint8Array, { omittedWayIds, inaccessibleWayIds }: WayEdits): Buffer {
+  let stringCount = 0;
+  const blockWithTagStrings = mapField(block, BLOCK_FIELDS.stringTable, (stringTable) => {
+    new Pbf(stringTable).readFields(() => stringCount++, undefined);
+    const writer = new Pbf();
+    writer.writeStringField(STRING_FIELD, 'wheelchair');
+    writer.writeStringField(STRING_FIELD, 'no');
+    return Buffer.concat([stringTable, writer.finish()]);
+  });
+  return mapField(blockWithTagStrings, BLOCK_FIELDS.group, (group) =>
+    mapField(group, GROUP_FIELDS.way, (way) => {
+      const wayId = readWayId(way);
+      if (omittedWayIds.has(wayId)) return undefined;
+      if (!inaccessibleWayIds.has(wayId)) return way;
+      const wayWithKey = appendPackedValue(way, WAY_FIELDS.keys, stringCount);
+      return appendPackedValue(wayWithKey, WAY_FIELDS.values, stringCount + 1);
+    }),
+  );
+}
+
+async function* encodeEditedFile(file: PbfFile, edits: WayEdits): AsyncGenerator<Buffer> {
   const headerBlock = new Pbf();
-  headerBlock.writeStringField(FIELDS.requiredFeature, 'OsmSchema-V0.6');
-  headerBlock.writeStringField(FIELDS.requiredFeature, 'DenseNodes');
+  headerBlock.writeStringField(REQUIRED_FEATURE_FIELD, 'OsmSchema-V0.6');
+  headerBlock.writeStringField(REQUIRED_FEATURE_FIELD, 'DenseNodes');
   yield encodeBlob('OSMHeader', headerBlock.finish());
 
   const handle = await open(file.filePath);
   try {
     for (const location of file.dataBlobs) {
-      const block = mapField(await readBlock(handle, location), FIELDS.group, (group) =>
-        mapField(group, FIELDS.way, (way) => (wayIds.has(readWayId(way)) ? undefined : way)),
-      );
-      yield encodeBlob('OSMData', block);
+      yield encodeBlob('OSMData', editBlock(await readBlock(handle, location), edits));
     }
   } finally {
     await handle.close();
   }
 }
 
-export function copyExtract(
-  file: PbfFile,
-  { outputPath, omittedWayIds }: { outputPath: string; omittedWayIds: Set<number> },
-): Promise<void> {
-  return omittedWayIds.size === 0
-    ? copyFile(file.filePath, outputPath)
-    : writeFile(outputPath, encodeWithoutWays(file, omittedWayIds));
+export function copyExtract(file: PbfFile, outputPath: string, edits: WayEdits): Promise<void> {
+  return writeFile(outputPath, encodeEditedFile(file, edits));
 }

@@ -8,6 +8,8 @@ export type Coverage = Record<string, number>;
 
 type ExtractScan = {
   coverage: Coverage;
+  streetCount: number;
+  escalatorWayIds: Set<number>;
   /** The outlines of pedestrian areas that refer to nodes outside the extract. */
   incompleteWayIds: Set<number>;
 };
@@ -36,41 +38,33 @@ async function visitBlocks(file: PbfFile, visit: (block: PrimitiveBlock) => void
   for await (const block of decodeBlocks(file, (decodedBlock) => decodedBlock)) visit(block);
 }
 
-export async function hasStreets(file: PbfFile): Promise<boolean> {
-  const streetCounts = decodeBlocks(file, (block) => {
-    let streetCount = 0;
-    visitShapes(block, { type: 'way', requiredKeys: HIGHWAY_KEYS }, (_way, tags) => {
-      if (tags) streetCount++;
-    });
-    return streetCount;
-  });
-  for await (const streetCount of streetCounts) if (streetCount > 0) return true;
-  return false;
-}
-
-/** Returns the node IDs of each way that outlines a pedestrian area or a part of one. */
-async function readAreaOutlines(file: PbfFile): Promise<Map<number, number[]>> {
-  const memberWayIds = new Set<number>();
+async function readPedestrianAreaMemberIds(file: PbfFile): Promise<Set<number>> {
+  const wayIds = new Set<number>();
   await visitBlocks(file, (block) =>
     visitShapes(block, { type: 'relation', requiredKeys: HIGHWAY_KEYS }, (relation, tags) => {
       if (tags?.highway !== 'pedestrian') return;
-      for (const wayId of listMemberIds(relation, 'way')) memberWayIds.add(wayId);
+      for (const wayId of listMemberIds(relation, 'way')) wayIds.add(wayId);
     }),
   );
-  const nodeIdsByWayId = new Map<number, number[]>();
-  await visitBlocks(file, (block) =>
-    visitShapes(block, { type: 'way', requiredKeys: HIGHWAY_KEYS }, (way, tags) => {
-      if (tags?.area === 'yes' || memberWayIds.has(way.id)) {
-        nodeIdsByWayId.set(way.id, listWayNodeIds(way));
-      }
-    }),
-  );
-  return nodeIdsByWayId;
+  return wayIds;
 }
 
 export async function scanExtract(file: PbfFile): Promise<ExtractScan> {
-  const nodeIdsByWayId = await readAreaOutlines(file);
-  const missingNodeIds = new Set([...nodeIdsByWayId.values()].flat());
+  const memberWayIds = await readPedestrianAreaMemberIds(file);
+  const areaOutlines: { wayId: number; nodeIds: number[] }[] = [];
+  const escalatorWayIds = new Set<number>();
+  let streetCount = 0;
+  await visitBlocks(file, (block) =>
+    visitShapes(block, { type: 'way', requiredKeys: HIGHWAY_KEYS }, (way, tags) => {
+      if (tags) streetCount++;
+      if (tags?.highway === 'steps' && tags.conveying) escalatorWayIds.add(way.id);
+      if (tags?.area === 'yes' || memberWayIds.has(way.id)) {
+        areaOutlines.push({ wayId: way.id, nodeIds: listWayNodeIds(way) });
+      }
+    }),
+  );
+
+  const missingNodeIds = new Set(areaOutlines.flatMap(({ nodeIds }) => nodeIds));
   const coverage: Coverage = {};
   await visitBlocks(file, (block) =>
     visitNodes(block, new Set(), (id, lat, lng) => {
@@ -79,8 +73,8 @@ export async function scanExtract(file: PbfFile): Promise<ExtractScan> {
       coverage[cellIndex] = (coverage[cellIndex] ?? 0) + 1;
     }),
   );
-  const incompleteWayIds = [...nodeIdsByWayId]
-    .filter(([, nodeIds]) => nodeIds.some((nodeId) => missingNodeIds.has(nodeId)))
-    .map(([wayId]) => wayId);
-  return { coverage, incompleteWayIds: new Set(incompleteWayIds) };
+  const incompleteWayIds = areaOutlines
+    .filter(({ nodeIds }) => nodeIds.some((nodeId) => missingNodeIds.has(nodeId)))
+    .map(({ wayId }) => wayId);
+  return { coverage, streetCount, escalatorWayIds, incompleteWayIds: new Set(incompleteWayIds) };
 }

@@ -23,12 +23,14 @@ export async function storeExtract(
   tileSetDirectory: string,
   file: PbfFile,
 ): Promise<StoredExtract> {
-  const { coverage, incompleteWayIds } = await scanExtract(file);
+  const { coverage, streetCount, escalatorWayIds, incompleteWayIds } = await scanExtract(file);
+  if (streetCount === 0) throw new Error(`${file.filePath}: the extract holds no streets`);
   const fileName = `${randomUUID()}.osm.pbf`;
-  // Valhalla's builder hangs on a pedestrian area whose outline lacks a node.
-  await copyExtract(file, {
-    outputPath: join(tileSetDirectory, fileName),
+  await copyExtract(file, join(tileSetDirectory, fileName), {
+    // Valhalla's builder hangs on a pedestrian area whose outline lacks a node.
     omittedWayIds: incompleteWayIds,
+    // Valhalla keeps wheelchairs off steps, but not off escalators.
+    inaccessibleWayIds: escalatorWayIds,
   });
   return { sourceName: basename(file.filePath), fileName, coverage };
 }
