@@ -5,6 +5,7 @@ import { type Position, positionSchema } from '@contract/common';
 
 import type { CalendarEvent } from './calendarEvent';
 import type { Localized } from '../../places/placeTables';
+import { mapLanguages } from '../place-records/mergeTexts';
 
 export type EventContent = {
   title: Localized<string>;
@@ -60,10 +61,8 @@ function readLocalizedText(
   arabicProperty: unknown,
   maxLength: number,
 ): Localized<string> {
-  return {
-    en: readText(property, maxLength) || undefined,
-    ar: readText(arabicProperty, maxLength) || undefined,
-  };
+  const properties = { en: property, ar: arabicProperty };
+  return mapLanguages((language) => readText(properties[language], maxLength) || undefined) ?? {};
 }
 
 /** Exporters write 0;0 for an unknown position. */
