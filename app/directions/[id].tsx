@@ -4,6 +4,6 @@ import type { ReactNode } from 'react';
 import { DirectionsScreen } from '@/components/directions/DirectionsScreen';
 
 export default function DirectionsRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <DirectionsScreen key={id} placeId={id} />;
+  const { id, stepFree } = useLocalSearchParams<{ id: string; stepFree?: string }>();
+  return <DirectionsScreen key={id} placeId={id} isStepFree={stepFree === 'true'} />;
 }

@@ -9,16 +9,13 @@ import { isInBounds, TILE_SIZE } from './mapCamera';
 
 export type MapItem = SearchItem & Position;
 
-/** The items under one pin, in their input order. */
-export type Cluster<Item> = { position: Position; items: Item[] };
-
 /** The number of items requested for a viewport. The server returns the most prominent. */
 export const VIEWPORT_ITEM_LIMIT = 100;
 
 /** The number of items kept from earlier viewports. */
 export const RETAINED_ITEM_LIMIT = 400;
 
-export const CLUSTER_RADIUS_POINTS = 44;
+export const CLUSTER_RADIUS_POINTS = 52;
 
 const SAME_POSITION_METERS = 5;
 
@@ -46,8 +43,11 @@ export function mergeViewportItems(
   return [...new Map(items.map((item) => [getItemKey(item), item])).values()];
 }
 
-/** Groups the items whose pins would overlap at the integer `zoom`. Only that level is indexed. */
-export function clusterItems<Item extends Position>(items: Item[], zoom: number): Cluster<Item>[] {
+/**
+ * Groups the items whose pins would overlap at the integer `zoom`, indexing only that level. Each
+ * cluster keeps the order of `items`, and the first items of two clusters never overlap.
+ */
+export function clusterItems<Item extends Position>(items: Item[], zoom: number): Item[][] {
   const index = new Supercluster<{ indexes: number[] }, { indexes: number[] }>({
     minZoom: zoom,
     maxZoom: zoom,
@@ -63,12 +63,10 @@ export function clusterItems<Item extends Position>(items: Item[], zoom: number)
       properties: { indexes: [itemIndex] },
     })),
   );
-  return index.getClusters([-180, -90, 180, 90], zoom).map(({ geometry, properties }) => ({
-    position: { lat: geometry.coordinates[1], lng: geometry.coordinates[0] },
-    items: properties.indexes
-      .sort((first, second) => first - second)
-      .map((itemIndex) => items[itemIndex]),
-  }));
+  return index
+    .getClusters([-180, -90, 180, 90], zoom)
+    .map(({ properties }) => properties.indexes.sort((first, second) => first - second))
+    .map((indexes) => indexes.map((itemIndex) => items[itemIndex]));
 }
 
 /** Returns whether `positions` are so close that zooming in would not separate their pins. */

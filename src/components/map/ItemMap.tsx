@@ -1,28 +1,44 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { fitCamera, getSearchBounds, type MapCamera, MAX_ZOOM } from '@/domain/mapCamera';
+import {
+  fitCamera,
+  getSearchBounds,
+  type MapCamera,
+  MAX_ZOOM,
+  type Size,
+} from '@/domain/mapCamera';
 import { areColocated, clusterItems, getItemKey, type MapItem } from '@/domain/mapItems';
 import { useRequestPosition } from '@/hooks/useRequestPosition';
 import { useServices } from '@/services/servicesContext';
 import { useLocationStore } from '@/store/locationStore';
 
-import { createClusterPin, getClusterId } from './itemPins';
+import { createClusterPin } from './itemPins';
 import { MapControls } from './MapControls';
+import { useStableCamera } from './useStableCamera';
 import { useViewportItems } from './useViewportItems';
 
 export const NEAR_ME_ZOOM = 16;
 
-type ItemMapProps = { initialCamera: MapCamera };
+/** Returns the part of the window in which pins are clear of the edges and the controls. */
+export function getFrameSize({ width, height }: Size): Size {
+  return { width: width * 0.7, height: height * 0.4 };
+}
+
+type ItemMapProps = {
+  /** Applies until a cluster or Near me sets another camera. */
+  defaultCamera: MapCamera;
+};
 
 /** The clustered pins of the viewport, and the controls over them. */
-export function ItemMap({ initialCamera }: ItemMapProps): ReactNode {
+export function ItemMap({ defaultCamera }: ItemMapProps): ReactNode {
   const { MapView } = useServices().maps;
   const windowSize = useWindowDimensions();
   const userPosition = useLocationStore((location) => location.position);
   const requestPosition = useRequestPosition();
-  const [targetCamera, setTargetCamera] = useState(initialCamera);
-  const [visibleCamera, setVisibleCamera] = useState(initialCamera);
+  const stableDefaultCamera = useStableCamera(defaultCamera);
+  const [targetCamera, setTargetCamera] = useState<MapCamera>();
+  const [visibleCamera, setVisibleCamera] = useState(defaultCamera);
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
 
   const viewport = useViewportItems(getSearchBounds(visibleCamera, windowSize));
@@ -30,13 +46,12 @@ export function ItemMap({ initialCamera }: ItemMapProps): ReactNode {
   const clusters = useMemo(() => clusterItems(viewport.items, zoom), [viewport.items, zoom]);
 
   function zoomToItems(items: MapItem[]): void {
-    const frameSize = { width: windowSize.width * 0.6, height: windowSize.height * 0.4 };
-    const camera = fitCamera(items, frameSize, MAX_ZOOM);
+    const camera = fitCamera(items, getFrameSize(windowSize), MAX_ZOOM);
     setTargetCamera({ ...camera, zoom: Math.max(camera.zoom, zoom + 1) });
   }
 
   function openPin(pinId: string): void {
-    const items = clusters.find((cluster) => getClusterId(cluster) === pinId)?.items ?? [];
+    const items = clusters.find(([firstItem]) => getItemKey(firstItem) === pinId) ?? [];
     const canSeparate = zoom < MAX_ZOOM && !areColocated(items);
     setSelectedKeys(canSeparate ? [] : items.map(getItemKey));
     if (canSeparate) zoomToItems(items);
@@ -50,10 +65,8 @@ export function ItemMap({ initialCamera }: ItemMapProps): ReactNode {
   return (
     <View className="flex-1 bg-background">
       <MapView
-        camera={targetCamera}
-        pins={clusters.map((cluster) =>
-          createClusterPin(cluster, selectedKeys.includes(getClusterId(cluster))),
-        )}
+        camera={targetCamera ?? stableDefaultCamera}
+        pins={clusters.map((cluster) => createClusterPin(cluster, selectedKeys))}
         userPosition={userPosition}
         onCameraChange={setVisibleCamera}
         onPinPress={openPin}

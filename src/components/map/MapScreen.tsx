@@ -1,21 +1,39 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { useRecord } from '@/api/recordQueries';
+import { CITY_SOURCE } from '@/api/recordSources';
 import { PillButton } from '@/design-system/PillButton';
 import { StatusMessage } from '@/design-system/StatusMessage';
+import { getCityCamera } from '@/domain/cityCamera';
 import { useRequestPosition } from '@/hooks/useRequestPosition';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useLocationStore } from '@/store/locationStore';
 import { usePreferenceStore } from '@/store/preferenceStore';
 import { startEditing } from '@/store/searchStore';
+import type { CitySummary } from '@contract/cities';
+import type { Position } from '@contract/common';
 
-import { ItemMap, NEAR_ME_ZOOM } from './ItemMap';
+import { getFrameSize, ItemMap, NEAR_ME_ZOOM } from './ItemMap';
 import { useSearchArea } from '../discover/useSearchArea';
 import { TabPage } from '../navigation/TabPage';
 import { FLOATING_STORY_BAR_CLEARANCE, FloatingStoryBar } from '../story/FloatingStoryBar';
 
-const CITY_ZOOM = 13;
+type CityMapProps = { city: CitySummary };
+
+function CityMap({ city }: CityMapProps): ReactNode {
+  const topSights = useRecord(CITY_SOURCE, city.id).value?.topSights ?? [];
+  const frameSize = getFrameSize(useWindowDimensions());
+  return <ItemMap defaultCamera={getCityCamera(city, topSights, frameSize)} />;
+}
+
+type NearbyMapProps = { initialPosition: Position };
+
+function NearbyMap({ initialPosition }: NearbyMapProps): ReactNode {
+  const [center] = useState(initialPosition);
+  return <ItemMap defaultCamera={{ center, zoom: NEAR_ME_ZOOM }} />;
+}
 
 function openCitySearch(): void {
   startEditing();
@@ -29,10 +47,8 @@ export function MapScreen(): ReactNode {
   const position = useLocationStore((location) => location.position);
   const requestPosition = useRequestPosition();
 
-  if (area === 'nearMe' && position) {
-    return <ItemMap key={area} initialCamera={{ center: position, zoom: NEAR_ME_ZOOM }} />;
-  }
-  if (city) return <ItemMap key={city.id} initialCamera={{ center: city, zoom: CITY_ZOOM }} />;
+  if (area === 'nearMe' && position) return <NearbyMap initialPosition={position} />;
+  if (city) return <CityMap key={city.id} city={city} />;
   return (
     <TabPage title={formatMessage('common.tabs.map')}>
       <ScrollView contentContainerStyle={{ paddingBottom: FLOATING_STORY_BAR_CLEARANCE }}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { fitCamera, panCamera, type Size } from '@/domain/mapCamera';
@@ -6,6 +6,8 @@ import type { MapProps } from '@/services/mapProps';
 import { useServices } from '@/services/servicesContext';
 import { useLocationStore } from '@/store/locationStore';
 import type { Position } from '@contract/common';
+
+import { useStableCamera } from './useStableCamera';
 
 const FRAME_PADDING = 36;
 const MAX_ROUTE_ZOOM = 17.5;
@@ -34,9 +36,7 @@ export function RouteMap({
     height: size.height - 2 * FRAME_PADDING - coveredTopHeight,
   };
   const frameCamera = fitCamera(framedPositions, frameSize, MAX_ROUTE_ZOOM);
-  const { center, zoom } = panCamera(frameCamera, 0, -coveredTopHeight / 2);
-  const { lat, lng } = center;
-  const camera = useMemo(() => ({ center: { lat, lng }, zoom }), [lat, lng, zoom]);
+  const camera = useStableCamera(panCamera(frameCamera, 0, -coveredTopHeight / 2));
 
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>

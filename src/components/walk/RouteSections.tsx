@@ -37,7 +37,7 @@ export function RouteSections({ walk, currentIndex }: RouteSectionsProps): React
         <FlatRow
           icon="navigation"
           label={formatMessage('walk.directionsToStart')}
-          onPress={() => router.push(`/directions/${walk.stops[0].id}`)}
+          onPress={() => router.push(`/directions/${walk.stops[0].id}?stepFree=${walk.isStepFree}`)}
         />
       </Section>
       <Section title={formatMessage('walk.stops')}>

@@ -85,7 +85,10 @@ export function SchematicMap({
   onPinPress,
   onBackgroundPress,
 }: MapProps): ReactNode {
-  const { camera, gesture, wheelProps } = useMovableCamera(targetCamera, onCameraChange);
+  const { camera, gesture, isDragging, wheelProps } = useMovableCamera(
+    targetCamera,
+    onCameraChange,
+  );
   const [size, setSize] = useState<Size>({ width: 1, height: 1 });
   const { width, height } = size;
   return (
@@ -101,7 +104,7 @@ export function SchematicMap({
           testID="map-background"
           accessible={false}
           className="absolute inset-0"
-          onPress={() => onBackgroundPress?.()}
+          onPress={isDragging ? undefined : onBackgroundPress}
         >
           <Svg
             width={width}
@@ -114,7 +117,12 @@ export function SchematicMap({
           </Svg>
         </Pressable>
         {pins.map((pin) => (
-          <Pin key={pin.id} pin={pin} camera={camera} onPress={onPinPress} />
+          <Pin
+            key={pin.id}
+            pin={pin}
+            camera={camera}
+            onPress={isDragging ? undefined : onPinPress}
+          />
         ))}
       </View>
     </GestureDetector>

@@ -13,6 +13,8 @@ const WHEEL_PIXELS_PER_ZOOM_LEVEL = 240;
 type MovableCamera = {
   camera: MapCamera;
   gesture: ComposedGesture;
+  /** Stays set briefly after the release, because a browser then sends a click. */
+  isDragging: boolean;
   wheelProps: { onWheel: (event: { deltaY: number }) => void };
 };
 
@@ -22,6 +24,7 @@ export function useMovableCamera(
   onCameraChange: MapProps['onCameraChange'],
 ): MovableCamera {
   const [camera, setCamera] = useState(targetCamera);
+  const [isDragging, setIsDragging] = useState(false);
   const [appliedTarget, setAppliedTarget] = useState(targetCamera);
   if (targetCamera !== appliedTarget) {
     setAppliedTarget(targetCamera);
@@ -41,6 +44,8 @@ export function useMovableCamera(
 
   const pan = Gesture.Pan()
     .runOnJS(true)
+    .onStart(() => setIsDragging(true))
+    .onEnd(() => setTimeout(() => setIsDragging(false), CAMERA_IDLE_MS))
     .onChange(({ changeX, changeY }) =>
       setCamera((current) => panCamera(current, -changeX, -changeY)),
     );
@@ -49,6 +54,7 @@ export function useMovableCamera(
     .onChange(({ scaleChange }) => changeZoom(Math.log2(scaleChange)));
   return {
     camera,
+    isDragging,
     gesture: Gesture.Simultaneous(pan, pinch),
     wheelProps: { onWheel: ({ deltaY }) => changeZoom(-deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL) },
   };
