@@ -5,13 +5,19 @@ import type { Place } from '@contract/places';
 import { SAVED_RECORD_JOIN } from './savedRecordJoin';
 import type { SqlExecutor } from './sqlConnection';
 
+export const INITIAL_ITEM_LIMIT = 100;
+
 /** `placeId` is the ID that the place had when it was saved, which may since have become a former ID. */
 export type SavedItemKey = { collectionId: string; placeId: string };
 
 export type SavedPlace = { place: Place; note: string };
 
-/** The rows of a collection, in order. SQLite extracts the fields, so no whole record is parsed here. */
-export function listSavedItems(executor: SqlExecutor, collectionId: string): Promise<SavedItem[]> {
+/** The first `limit` rows of a collection. SQLite extracts the fields, so no whole record is parsed here. */
+export function listSavedItems(
+  executor: SqlExecutor,
+  collectionId: string,
+  limit = INITIAL_ITEM_LIMIT,
+): Promise<SavedItem[]> {
   return executor.getRows(
     `SELECT item.place_id AS placeId, item.note,
        record.json ->> '$.name' AS name,
@@ -19,8 +25,8 @@ export function listSavedItems(executor: SqlExecutor, collectionId: string): Pro
        record.json ->> '$.cityName' AS cityName,
        record.json ->> '$.cardPhotos[0]' AS photo
      FROM saved_items AS item ${SAVED_RECORD_JOIN}
-     WHERE item.collection_id = ? ORDER BY item.position`,
-    [getLanguage(), collectionId],
+     WHERE item.collection_id = ? ORDER BY item.position LIMIT ?`,
+    [getLanguage(), collectionId, limit],
   );
 }
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { PillButton } from '@/design-system/PillButton';
 import { Typography } from '@/design-system/Typography';
-import { isolateText } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useServices } from '@/services/servicesContext';
 
@@ -26,7 +25,7 @@ export function BuyButton({ isBuying, onBuy }: BuyButtonProps): ReactNode {
   if (product) {
     return (
       <PillButton
-        label={formatMessage('paywall.buy', { price: isolateText(product.price) })}
+        label={formatMessage('paywall.buy', { price: product.price })}
         isLoading={isBuying}
         onPress={() => onBuy(product.id)}
       />

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { Skeleton, SkeletonBlock } from '@/design-system/Skeleton';
@@ -8,13 +7,11 @@ import type { SavedItem } from '@/domain/collections';
 import { formatMessage } from '@/i18n/formatMessage';
 
 import { SavedItemMenu } from './SavedItemMenu';
-import { DRAG_DELAY_MS, SavedItemRow } from './SavedItemRow';
+import { SavedItemRow } from './SavedItemRow';
+import { useDragProps } from './useDragProps';
 import { useOutdatedPlaceRefresh } from './useOutdatedPlaceRefresh';
 import { useSavedItems } from './useSavedItems';
 import { ReadFailure } from '../feedback/ReadFailure';
-
-/** The pan starts just after a row's long press, which leaves scrolling and swipe-back alone. */
-const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 
 /** The height of the rendered rows, in screens. */
 const WINDOW_SIZE = 7;
@@ -24,8 +21,8 @@ type MenuState = { item: SavedItem; index: number; isOpen: boolean };
 type SavedItemListProps = { collectionId: string; header: ReactElement };
 
 export function SavedItemList({ collectionId, header }: SavedItemListProps): ReactNode {
-  const { items, isError, retry, moveItem } = useSavedItems(collectionId);
-  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
+  const { items, isError, retry, loadMoreItems, moveItem } = useSavedItems(collectionId);
+  const dragProps = useDragProps(moveItem);
   const [menu, setMenu] = useState<MenuState | null>(null);
   const openMenu = useCallback(
     (item: SavedItem, index: number) => setMenu({ item, index, isOpen: true }),
@@ -50,7 +47,6 @@ export function SavedItemList({ collectionId, header }: SavedItemListProps): Rea
       <ReorderableList
         testID="saved-item-list"
         data={items}
-        keyExtractor={({ placeId }) => placeId}
         renderItem={({ item, index }) => (
           <SavedItemRow
             item={item}
@@ -61,9 +57,9 @@ export function SavedItemList({ collectionId, header }: SavedItemListProps): Rea
           />
         )}
         ListHeaderComponent={header}
-        panGesture={panGesture}
         windowSize={WINDOW_SIZE}
-        onReorder={({ from, to }) => moveItem(from, to)}
+        onEndReached={loadMoreItems}
+        {...dragProps}
       />
       {menu && (
         <SavedItemMenu

@@ -11,9 +11,8 @@ import { joinDetails } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 
 import { listItemMoves } from './itemMoves';
+import { DRAG_DELAY_MS } from './useDragProps';
 import { Thumbnail } from '../photo/Thumbnail';
-
-export const DRAG_DELAY_MS = 350;
 
 type SavedItemRowProps = {
   item: SavedItem;

@@ -7,14 +7,18 @@ import { CollectionSection } from './CollectionSection';
 import { NewCollectionButton } from './NewCollectionButton';
 import { RecentSearchSection } from './RecentSearchSection';
 import { TabPage } from '../navigation/TabPage';
+import { ScanHistorySection } from '../scan/ScanHistorySection';
 import { FLOATING_STORY_BAR_CLEARANCE, FloatingStoryBar } from '../story/FloatingStoryBar';
+import { ActiveWalkCard } from '../walk/ActiveWalkCard';
 
 export function SavedScreen(): ReactNode {
   return (
     <TabPage title={formatMessage('common.tabs.saved')} actions={<NewCollectionButton />}>
       <ScrollView>
         <View className="px-margin" style={{ paddingBottom: FLOATING_STORY_BAR_CLEARANCE }}>
+          <ActiveWalkCard />
           <CollectionSection />
+          <ScanHistorySection />
           <RecentSearchSection />
         </View>
       </ScrollView>

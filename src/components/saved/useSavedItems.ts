@@ -1,25 +1,34 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 
-import { listSavedItems } from '@/database/savedItemRepository';
+import { INITIAL_ITEM_LIMIT, listSavedItems } from '@/database/savedItemRepository';
 import { moveSavedItem } from '@/database/savedItemWrites';
 import type { SavedItem } from '@/domain/collections';
-import { useLocalMutation, useLocalQuery } from '@/hooks/localData';
+import { LOCAL_QUERY_KEY, useLocalMutation } from '@/hooks/localData';
 import { formatMessage } from '@/i18n/formatMessage';
+import { useServices } from '@/services/servicesContext';
 
 type SavedItems = {
   items: SavedItem[] | undefined;
   isError: boolean;
   retry: () => void;
+  loadMoreItems: () => void;
   moveItem: (fromIndex: number, toIndex: number) => void;
 };
 
 /** A move shows at once. When its write has settled, failed or not, the stored order shows again. */
 export function useSavedItems(collectionId: string): SavedItems {
-  const query = useLocalQuery(['savedItems', collectionId], (database) =>
-    listSavedItems(database, collectionId),
-  );
+  const { database } = useServices();
+  const [limit, setLimit] = useState(INITIAL_ITEM_LIMIT);
+  const query = useQuery({
+    queryKey: [...LOCAL_QUERY_KEY, 'savedItems', collectionId, limit],
+    queryFn: () => listSavedItems(database, collectionId, limit),
+    placeholderData: keepPreviousData,
+    // Rows kept from an earlier visit could show an outdated order.
+    gcTime: 0,
+  });
   const { mutate: writeMove } = useLocalMutation(moveSavedItem);
   const [optimisticItems, setOptimisticItems] = useState<SavedItem[] | null>(null);
   const items = optimisticItems ?? query.data;
@@ -33,7 +42,7 @@ export function useSavedItems(collectionId: string): SavedItems {
         {
           onSuccess: () =>
             AccessibilityInfo.announceForAccessibility(
-              formatMessage('saved.item.moved', { position: toIndex + 1, total: items.length }),
+              formatMessage('saved.item.moved', { position: toIndex + 1 }),
             ),
           onSettled: () => setOptimisticItems(null),
         },
@@ -42,5 +51,10 @@ export function useSavedItems(collectionId: string): SavedItems {
     [collectionId, items, writeMove],
   );
 
-  return { items, isError: query.isError, retry: query.refetch, moveItem };
+  /** Doubling keeps the cost of scrolling to the end linear in the item count. */
+  function loadMoreItems(): void {
+    if (items?.length === limit) setLimit(limit * 2);
+  }
+
+  return { items, isError: query.isError, retry: query.refetch, loadMoreItems, moveItem };
 }

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
@@ -21,8 +22,13 @@ export function ClearDataRow(): ReactNode {
     mutationFn: () => clearAllData(services, queryClient),
     onError: () => showSnackbar(formatMessage('settings.clearData.failed')),
     onSuccess() {
-      // A reset mounts new tabs, which drops state such as an unsent question.
-      navigation.reset({ routes: [{ name: '(tabs)' }] });
+      // A reset mounts new tabs, which drops state such as an unsent question. The state must
+      // be complete: the old tabs revert a partial one as they unmount.
+      navigation.reset({
+        ...navigation.getState(),
+        index: 0,
+        routes: [{ key: randomUUID(), name: '(tabs)' }],
+      });
       showSnackbar(formatMessage('settings.clearData.done'));
     },
   });

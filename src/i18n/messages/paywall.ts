@@ -4,7 +4,7 @@ export const paywallMessages = defineMessages({
   en: {
     name: 'Rawi Premium',
     headlines: {
-      general: 'The whole city, told to you',
+      general: 'Hear the whole city',
       story: 'Hear every story',
       questions: 'Keep asking',
       scans: 'Keep scanning',
@@ -64,7 +64,8 @@ export const paywallMessages = defineMessages({
       dailyFree: 'بدلًا من %{limit} في اليوم',
     },
     terms: 'تدفع مرة واحدة، بلا اشتراك ولا حساب.',
-    buy: 'اشترِ بسعر %{price}',
+    // The directional isolate keeps the store's own order of amount and currency.
+    buy: 'اشترِ بسعر \u2068%{price}\u2069',
     loadingPrice: 'جارٍ جلب السعر',
     continue: 'متابعة',
     restore: 'استعادة المشتريات',

@@ -60,7 +60,7 @@ export const settingsMessages = defineMessages({
       plex: { name: 'IBM Plex Sans Arabic', use: 'Typeface' },
       feather: { name: 'Feather', use: 'Icons' },
       adaptation:
-        'Rawi shortens wiki text, and AI retells it as stories. Those adaptations are shared under the same licence, CC BY-SA 4.0.',
+        'Rawi shortens wiki text, and AI retells it as stories. Those adaptations are shared under the same licence as their source.',
     },
     crash: {
       title: 'Something went wrong',
@@ -123,7 +123,7 @@ export const settingsMessages = defineMessages({
       plex: { name: 'خط IBM Plex Sans Arabic', use: 'خط الواجهة' },
       feather: { name: 'مجموعة Feather', use: 'الأيقونات' },
       adaptation:
-        'يختصر راوي نصوص الويكي، ويعيد الذكاء الاصطناعي سردها في حكايات. هذه النصوص المعدّلة متاحة بالرخصة نفسها، CC BY-SA 4.0.',
+        'يختصر راوي نصوص الويكي، ويعيد الذكاء الاصطناعي سردها في حكايات. هذه النصوص المعدّلة متاحة بالرخصة نفسها.',
     },
     crash: {
       title: 'حدث خطأ ما',
