@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useRecord } from '@/api/recordQueries';
 import { PLACE_SOURCE } from '@/api/recordSources';
+import { MAX_CONTROL_FONT_SCALE } from '@/design-system/tokens';
 import { Typography } from '@/design-system/Typography';
 import { isolateText } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
@@ -24,7 +25,11 @@ export function AskAboutPlaceScreen({ placeId }: AskAboutPlaceScreenProps): Reac
       <View className="flex-row items-center gap-3 border-b border-line px-margin pb-3">
         <Thumbnail size={44} url={place.cardPhotos[0]} category={place.category} />
         <View className="flex-1">
-          <Typography variant="bodyStrong" numberOfLines={1}>
+          <Typography
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            variant="bodyStrong"
+            numberOfLines={1}
+          >
             {place.name}
           </Typography>
           <QuotaCaption feature="questions" />

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Platform, View } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, FlatList, Platform, View } from 'react-native';
 
 import { appendMessage, MESSAGE_PAGE_SIZE } from '@/database/chatRepository';
 
@@ -92,6 +92,20 @@ test('older messages load only when the list reaches them', async () => {
   fireEvent(screen.getByTestId('message-list'), 'endReached');
   await advanceTime();
   expect(screen.getByTestId('message-list').props.data).toHaveLength(MESSAGE_PAGE_SIZE + 1);
+});
+
+test.each([
+  [200, 0],
+  [500, 212],
+])('an answer %i high in a list 300 high scrolls to offset %i', async (height, expectedOffset) => {
+  await renderAsk();
+  await askQuestion();
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  fireEvent(screen.getByTestId('message-list'), 'layout', {
+    nativeEvent: { layout: { height: 300 } },
+  });
+  fireEvent(screen.getByText(FAKE_ANSWER_TEXT), 'layout', { nativeEvent: { layout: { height } } });
+  expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: expectedOffset });
 });
 
 test('the chat ends at the top of the keyboard', async () => {

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { FlatList, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import type { ChatMessage } from '@/database/chatRepository';
 import { SCREEN_MARGIN } from '@/design-system/tokens';
@@ -7,6 +7,8 @@ import { SCREEN_MARGIN } from '@/design-system/tokens';
 import { AnswerBubble } from './AnswerBubble';
 import { QuestionBubble } from './QuestionBubble';
 import { useAnswerAnnouncement } from './useAnswerAnnouncement';
+
+const MESSAGE_GAP = 12;
 
 type MessageListProps = {
   /** Newest first, and not empty. */
@@ -24,9 +26,15 @@ export function MessageList({
   onOldestReached,
 }: MessageListProps): ReactNode {
   const listRef = useRef<FlatList<ChatMessage>>(null);
-  const [latestMessage] = messages;
-  useAnswerAnnouncement(latestMessage);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [latestMessage.id]);
+  const listHeightRef = useRef(Infinity);
+  useAnswerAnnouncement(messages[0]);
+
+  /** Shows the newest message whole or, if it is taller than the list, from its first line. */
+  function scrollToNewestMessage({ nativeEvent }: LayoutChangeEvent): void {
+    const overflowHeight = nativeEvent.layout.height + MESSAGE_GAP - listHeightRef.current;
+    listRef.current?.scrollToOffset({ offset: Math.max(0, overflowHeight) });
+  }
+
   return (
     <FlatList
       ref={listRef}
@@ -34,13 +42,18 @@ export function MessageList({
       inverted
       data={messages}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) =>
-        item.role === 'user' ? (
-          <QuestionBubble question={item} canResend={canResend} onResend={onResend} />
-        ) : (
-          <AnswerBubble answer={item} />
-        )
-      }
+      renderItem={({ item, index }) => (
+        <View onLayout={index === 0 ? scrollToNewestMessage : undefined}>
+          {item.role === 'user' ? (
+            <QuestionBubble question={item} canResend={canResend} onResend={onResend} />
+          ) : (
+            <AnswerBubble answer={item} />
+          )}
+        </View>
+      )}
+      onLayout={({ nativeEvent }) => {
+        listHeightRef.current = nativeEvent.layout.height;
+      }}
       onEndReached={onOldestReached}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -54,8 +67,8 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    gap: 12,
+    gap: MESSAGE_GAP,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 8,
+    paddingVertical: MESSAGE_GAP / 2,
   },
 });

@@ -37,6 +37,12 @@ describe('in Saved, offline, after a plaque was scanned', () => {
     expect(screen.getByText(PANTHEON.description)).toBeOnTheScreen();
   });
 
+  test('Scan another switches to the camera', async () => {
+    await pressControl(/^M AGRIPPA FECIT/);
+    await pressControl('Scan another');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
   test('Clear deletes the scan only after confirmation', async () => {
     await pressControl('Clear scan history');
     expect(await listScanIds(services.database)).toHaveLength(1);

@@ -16,7 +16,7 @@ export const askMessages = defineMessages({
       cityTitle: 'What would you like to know?',
       cityDescription: 'Ask for a detour, somewhere to eat or practical advice in %{name}.',
       placeTitle: 'Curious about %{name}?',
-      placeDescription: 'Ask about its past, when to go or what is close by.',
+      placeDescription: 'Ask about its history, the best time to go or what else is nearby.',
     },
     noCity: {
       title: 'Pick a city first',
