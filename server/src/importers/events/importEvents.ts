@@ -25,7 +25,7 @@ type EventImportOptions = {
   onProgress?: ProgressListener;
 };
 
-const BATCH_ROW_COUNT = 1000;
+const BATCH_ROW_COUNT = 400;
 const PROGRESS_SERIES_INTERVAL = 2000;
 
 async function importCalendar(

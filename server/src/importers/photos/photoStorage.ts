@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import {
   getPhotoDirectory,
@@ -19,6 +19,9 @@ const MAX_PHOTO_PIXELS = 50_000_000;
 const CONVERSION_TIMEOUT_SECONDS = 30;
 const LONGER_SIDE_PIXELS: Record<PhotoSize, number> = { full: 1920, card: 800 };
 
+// No image is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
 export function assertPhotoByteCount(byteCount: number): void {
   if (byteCount > MAX_PHOTO_BYTES) {
     throw new SkippedRecordError(`file is larger than ${MAX_PHOTO_BYTES} bytes`);
@@ -33,15 +36,26 @@ export function hasPhotoFiles(dataDirectory: string, fileHash: string): boolean 
   return PHOTO_SIZES.every((size) => existsSync(getPhotoPath(dataDirectory, fileHash, size)));
 }
 
-/** Returns an upright WebP. sharp copies no metadata unless asked to. */
-async function convertPhoto(original: Buffer, size: PhotoSize): Promise<Buffer> {
+function resizeImage(image: Sharp, size: PhotoSize): Sharp {
   const sidePixels = LONGER_SIDE_PIXELS[size];
+  return image
+    .resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true })
+    .timeout({ seconds: CONVERSION_TIMEOUT_SECONDS });
+}
+
+/** Returns an upright WebP for each of `PHOTO_SIZES`. Only pixels are carried over, so no metadata. */
+async function convertPhoto(original: Buffer): Promise<Buffer[]> {
   try {
-    return await sharp(original, { limitInputPixels: MAX_PHOTO_PIXELS, autoOrient: true })
-      .resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: 78, effort: 2 })
-      .timeout({ seconds: CONVERSION_TIMEOUT_SECONDS })
-      .toBuffer();
+    const image = sharp(original, { limitInputPixels: MAX_PHOTO_PIXELS, autoOrient: true });
+    const { data, info } = await resizeImage(image, 'full')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    const raw = { width: info.width, height: info.height, channels: info.channels };
+    return await Promise.all(
+      PHOTO_SIZES.map((size) =>
+        resizeImage(sharp(data, { raw }), size).webp({ quality: 78, effort: 2 }).toBuffer(),
+      ),
+    );
   } catch (cause) {
     const reason = String(cause).includes('pixel limit')
       ? `image has more than ${MAX_PHOTO_PIXELS} pixels`
@@ -62,12 +76,10 @@ async function writeFileAtomically(filePath: string, content: Buffer): Promise<v
 export async function storePhotoFiles(dataDirectory: string, original: Buffer): Promise<string> {
   const fileHash = hashContent(original);
   if (hasPhotoFiles(dataDirectory, fileHash)) return fileHash;
-  await Promise.all(
-    PHOTO_SIZES.map(async (size) => {
-      const content = await convertPhoto(original, size);
-      await writeFileAtomically(getPhotoPath(dataDirectory, fileHash, size), content);
-    }),
-  );
+  const contents = await convertPhoto(original);
+  for (const [index, size] of PHOTO_SIZES.entries()) {
+    await writeFileAtomically(getPhotoPath(dataDirectory, fileHash, size), contents[index]);
+  }
   return fileHash;
 }
 

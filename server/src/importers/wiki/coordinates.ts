@@ -4,7 +4,7 @@ import { findTemplates } from './templates';
 
 /** A `coord` that is neither an infobox's nor shown at the title locates something else. */
 const PAGE_COORDINATES_PATTERN =
-  /\{\{\s*geo\s*\|[^{}]*\}\}|\{\{\s*(?:coord|إحداثيات)\s*\|[^{}]*display\s*=[^{}|]*\b(?:title|it|t)\b[^{}]*\}\}|(?:coordinates|إحداثيات)\s*=\s*\{\{\s*(?:coord|إحداثيات)\s*\|[^{}]*\}\}/i;
+  /\{\{\s*geo\s*\|[^{}]*\}\}|\{\{\s*(?:coord|إحداثيات)\s*\|[^{}]*display\s*=[^{}|]*\b(?:title|it|t)\b[^{}]*\}\}|\{\{(?<=(?:coordinates|إحداثيات)\s*=\s*\{\{)\s*(?:coord|إحداثيات)\s*\|[^{}]*\}\}/i;
 
 function createPosition(lat: number, lng: number): Position | undefined {
   return lat === 0 && lng === 0 ? undefined : positionSchema.safeParse({ lat, lng }).data;

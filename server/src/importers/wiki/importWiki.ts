@@ -34,8 +34,8 @@ type WikiSummaries = Record<'listings' | 'articles' | 'cityPages', ImportSummary
 type WikiImport = { database: Database; findCity: CityMatcher; summaries: WikiSummaries };
 
 const MAX_BATCH_PAGE_COUNT = 500;
-const MAX_BATCH_TEXT_LENGTH = 2_000_000;
-const PROGRESS_BATCH_INTERVAL = 5;
+const MAX_BATCH_TEXT_LENGTH = 500_000;
+const PROGRESS_BATCH_INTERVAL = 20;
 
 async function* readPageBatches(filePath: string): AsyncGenerator<WikiPage[]> {
   const pages: WikiPage[] = [];

@@ -36,6 +36,7 @@ test.each([
   ['a parenthesis that became empty', 'It ({{dead link}}; ) is old.'],
   ['an unlabelled link', 'It is old.[//example.com/source]'],
   ['a sentence with a broken link', 'It is old. It has [two gates.'],
+  ['a sentence whose template lacks a parameter', 'It is old. It has {{mv}}. It has {{gaps}}.'],
   ['a banner', '{{pagebanner|A.jpg}}\n{{other banner}} It is old.'],
   ['a list and its introduction', 'It is old. Its parts are:\n* a gate\n* a wall'],
   ['a table', 'It is old.\n{| class="wikitable"\n|-\n| a || b\n|}'],

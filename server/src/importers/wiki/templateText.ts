@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import wtf from 'wtf_wikipedia';
 
 import { replaceTemplates, type Template } from './templates';
@@ -13,7 +14,13 @@ const MAX_INLINE_TEMPLATE_LENGTH = 300;
 const OMITTED_TEMPLATE_PATTERN =
   /^(cite |citation|cn$|fact$|sfn|harv|efn|refn?$|rp?$|#tag|dead link|clarif|when$|who$|by whom|better source|failed verif|update|anchor|rint$|flag$|flagicon|infobox|\w*quote|\w*box$|استشهاد|بحاجة|حقيقة|وصلة مكسورة)/;
 
-const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+/** Wikivoyage names a price template by its ISO 4217 code: `eur` gives `€`. */
+const CURRENCY_PREFIXES = new Map(
+  Intl.supportedValuesOf('currency').map((currency) => [
+    currency.toLowerCase(),
+    new Intl.NumberFormat('en', { style: 'currency', currency }).format(0).replace(/[\d.]+$/, ''),
+  ]),
+);
 const LISTING_TEMPLATE_PATTERN = /^(see|do|buy|eat|drink|sleep|go|listing|marker)$/;
 
 /** Wikivoyage's unit templates, and the unit codes of `convert` that are not their own symbols. */
@@ -42,15 +49,6 @@ const UNIT_SYMBOLS = new Map(
   }),
 );
 
-function formatPrice(currency: string, amount: string): string {
-  const format = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    maximumFractionDigits: 0,
-  });
-  return format.format(0).slice(0, -1) + amount;
-}
-
 /** `values` is `10|km|mi` or `10|to|20|km|mi`. */
 function formatMeasurement(values: string[]): string {
   const unitIndex = /^\d/.test(values[2]) && /^(to|and|or|by|x|[-–×])/.test(values[1]) ? 3 : 1;
@@ -75,17 +73,28 @@ function renderKnownTemplate(template: Template): string | undefined {
   if (OMITTED_TEMPLATE_PATTERN.test(name) || isArabicGloss(template)) return '';
   if (LISTING_TEMPLATE_PATTERN.test(name)) return parameters.get('name') || UNKNOWN_TEXT;
   if (values.length === 0) return undefined;
-  if (CURRENCY_CODES.has(name.toUpperCase())) {
-    return formatPrice(
-      name.toUpperCase(),
-      values.filter(Boolean).join(/^\d/.test(values[1]) ? '–' : ' '),
-    );
+  if (CURRENCY_PREFIXES.has(name)) {
+    const isRange = /^\d/.test(values[1]);
+    return CURRENCY_PREFIXES.get(name) + values.filter(Boolean).join(isRange ? '–' : ' ');
   }
   if (UNIT_SYMBOLS.has(name)) return formatMeasurement([values[0], name]);
   if (name === 'convert' || name === 'cvt') return formatMeasurement(values);
   if (['iata', 'station', 'phone', 'nowrap'].includes(name)) return values[0];
   return name === 'lang' || name === 'langx' ? values[1] : undefined;
 }
+
+/** For missing parameters, wtf_wikipedia throws or prints a JavaScript value. */
+function renderWithLibrary(source: string): string {
+  try {
+    // The bars keep the spaces that a template such as `snd` puts around its text.
+    const text = /^¦(.+)¦$/.exec(wtf(`¦${source}¦`).text())?.[1];
+    return text && !/undefined|null|NaN|\[object/.test(text) ? text : UNKNOWN_TEXT;
+  } catch {
+    return UNKNOWN_TEXT;
+  }
+}
+
+const libraryTextCache = new LRUCache<string, string>({ max: 5000, memoMethod: renderWithLibrary });
 
 /** Replaces each template in `wikitext` with the text that it displays, or with `UNKNOWN_TEXT`. */
 export function expandTemplates(wikitext: string, depth = 0): string {
@@ -94,8 +103,6 @@ export function expandTemplates(wikitext: string, depth = 0): string {
     const knownText = renderKnownTemplate(template);
     if (knownText !== undefined) return expandTemplates(knownText, depth + 1);
     if (source.length > MAX_INLINE_TEMPLATE_LENGTH || source.includes('\n')) return UNKNOWN_TEXT;
-    // The bars keep the spaces that a template such as `snd` puts around its text.
-    const text = wtf(`¦{{${expandTemplates(source.slice(2, -2), depth + 1)}}}¦`).text();
-    return /^¦(.+)¦$/.exec(text)?.[1] ?? UNKNOWN_TEXT;
+    return libraryTextCache.memo(`{{${expandTemplates(source.slice(2, -2), depth + 1)}}}`);
   });
 }
