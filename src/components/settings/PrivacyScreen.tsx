@@ -4,11 +4,11 @@ import { ScrollView } from 'react-native';
 import { PillButton } from '@/design-system/PillButton';
 import { Section } from '@/design-system/Section';
 import { Typography } from '@/design-system/Typography';
+import { useAiProviderName } from '@/hooks/useAiProviderName';
 import { useLinks } from '@/hooks/useLinks';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useServices } from '@/services/servicesContext';
 
-import { useAiProviderName } from './useAiProviderName';
 import { StackPage } from '../navigation/StackPage';
 
 const TOPICS = ['phone', 'location', 'ai', 'telemetry', 'installId', 'others'] as const;

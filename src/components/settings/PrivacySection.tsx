@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { FlatRow } from '@/design-system/FlatRow';
 import { Section } from '@/design-system/Section';
 import { SwitchRow } from '@/design-system/SwitchRow';
+import { useAiProviderName } from '@/hooks/useAiProviderName';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useServices } from '@/services/servicesContext';
 import { savePreferences, usePreferenceStore } from '@/store/preferenceStore';
 
 import { ClearDataRow } from './ClearDataRow';
-import { useAiProviderName } from './useAiProviderName';
 
 export function PrivacySection(): ReactNode {
   const { database } = useServices();
