@@ -45,3 +45,8 @@ html[dir='rtl'] [data-testid='button-icon-container'] {
 textarea {
   field-sizing: content;
 }
+
+html[dir='rtl'] div:has(> input[role='switch']) {
+  direction: ltr;
+  transform: scaleX(-1);
+}
