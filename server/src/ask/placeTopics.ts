@@ -101,6 +101,7 @@ export const SIGHT_TOPICS = [
   defineTopic('#castle #palace #fort', 'castle palace fortress citadel قلعة قلاع قصر قصور'),
   defineTopic('#archaeological #ruins', 'ruin ancient archaeological اثار اثري اطلال'),
   defineTopic('#monument #memorial', 'monument memorial statue نصب تمثال تماثيل'),
+  defineTopic('#temple #shrine temple shrine معبد', 'temple shrine معبد معابد'),
   defineTopic('#fountain', 'fountain نافورة نوافير'),
   defineTopic('#square', 'square ساحة ساحات ميدان ميادين'),
   defineTopic('#beach', 'beach شاطئ شواطئ'),
@@ -108,20 +109,20 @@ export const SIGHT_TOPICS = [
 
 export const ANY_WORSHIP = defineTopic(
   '#worship #church #cathedral #mosque #synagogue #temple',
-  'worship temple shrine عبادة معبد معابد',
+  'worship pray عبادة',
 );
 
-/** Places carry no religion, so their names tell them apart. */
+/** Where a source gives only `place_of_worship`, the name tells the religion. */
 export const WORSHIP_TOPICS = [
   defineTopic(
-    'mosque masjid moschea moschee mosquee mezquita camii مسجد جامع',
+    '#mosque mosque masjid moschea moschee mosquee mezquita camii مسجد جامع',
     'mosque masjid مسجد مساجد جامع جوامع صلاة',
   ),
   defineTopic(
-    'church cathedral basilica chiesa eglise iglesia kirche dom كنيسه كاتدراييه',
+    '#church #cathedral church cathedral basilica chiesa eglise iglesia kirche dom كنيسه كاتدراييه',
     'church cathedral basilica كنيسة كنائس كاتدرائية',
   ),
-  defineTopic('synagogue synagoge sinagoga كنيس', 'synagogue كنيس'),
+  defineTopic('#synagogue synagogue synagoge sinagoga كنيس', 'synagogue كنيس'),
 ];
 
 export const PLACE_TOPICS = [
