@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import { afterAll } from 'vitest';
 
-import { createStreetExtract, createStreetGrid, type Street } from './streetExtract';
 import { writePbfFile } from './pbfWriter';
+import { createStreetExtract, createStreetGrid, type Street } from './streetExtract';
 import type { RoutePlanner } from '../../../server/src/routing/routePlanner';
 import { buildTiles } from '../../../server/src/routing/tile-build/buildTiles';
 import { createValhallaRoutePlanner } from '../../../server/src/routing/valhallaRoutePlanner';

@@ -45,7 +45,7 @@ function evaluateSelector(daySelector: string, countryCode: string, epochDay: nu
     // The library reads dates in the process's time zone. No clock change skips noon.
     return parseSelector(knownDays, countryCode).getState(new Date(1970, 0, 1 + epochDay, 12));
   } catch {
-    // The library throws for a date that does not occur in the year, such as a fifth Sunday.
+    // The library parses some selectors that it cannot evaluate on every date.
     return false;
   }
 }

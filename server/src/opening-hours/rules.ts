@@ -70,7 +70,7 @@ function splitRules(value: string): Rule[] {
 function readRules(value: string): Rule[] {
   // The library reads `except` as `off`, which closes the days before it, not those after it.
   if (hasAmbiguousClockTime(value) || /except/i.test(value.replace(COMMENT_PATTERN, ''))) return [];
-  // Most values are canonical weekly hours, which need no normalization: it takes about 1 ms.
+  // Most values are canonical weekly hours, which can skip the library's slow normalization.
   const rules = splitRules(value);
   const isWeekly = rules.every(({ daySelector }) => WEEKLY_SELECTOR_PATTERN.test(daySelector));
   if (rules.length > 0 && isWeekly) return rules;

@@ -89,7 +89,8 @@ export async function planDay(
 
   function getSkipReason(candidate: Candidate): SkippedPlace['reason'] {
     if (candidate.dayStatus === 'closed') return 'closed';
-    return findLeg(startPosition ?? waypoints[1], candidate) ? 'doesNotFit' : 'noRoute';
+    const origin = startPosition ?? waypoints[1];
+    return findLeg(origin, candidate) ? 'doesNotFit' : 'noRoute';
   }
   const skipped = candidates
     .filter((candidate) => !waypoints.includes(candidate))

@@ -118,6 +118,14 @@ test('has no route outside the tiles', async () => {
   expect(await findRoute([500_000, 0], [500_400, 0])).toBeNull();
 });
 
+test('has no route at the pole', async () => {
+  const pole = { lat: 90, lng: 180 };
+  await client
+    .post('/route')
+    .send({ from: pole, to: pole, stepFree: true })
+    .expect(200, { route: null });
+});
+
 test('refuses ends that are too far apart', async () => {
   const response = await sendRequest([0, 0], [0, 25_100]).expect(400);
   expect(response.body.error.message).toMatch(/^to: must be within 25000 m of from/);

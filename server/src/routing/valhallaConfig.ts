@@ -22,6 +22,7 @@ export function createValhallaConfig(tileSetDirectory: string): ValhallaConfig {
       tile_dir: resolve(tileSetDirectory, 'tiles'),
       admin: resolve(tileSetDirectory, 'admins.sqlite'),
       max_cache_size: TILE_CACHE_BYTES,
+      use_lru_mem_cache: true,
       pedestrian_areas: true,
       // Road hierarchies and their shortcuts serve only vehicles.
       hierarchy: false,

@@ -1,6 +1,6 @@
 import { Actor } from '@valhallajs/valhallajs';
 
-import { REQUEST_TIMEOUT_MS } from '@contract/common';
+import { type Position, REQUEST_TIMEOUT_MS } from '@contract/common';
 
 import type { RoutePlanner } from './routePlanner';
 import { createTaskQueue } from './taskQueue';
@@ -10,13 +10,17 @@ import { requestLegMatrix, requestRoute } from './valhallaRequests';
 
 const QUEUE_LIMITS = { maxPendingCount: 256, timeoutMs: REQUEST_TIMEOUT_MS };
 
+/** Near a pole, Valhalla's search for a street is slow or throws. */
+const MAX_LATITUDE = 83;
+
 /**
  * Actors are never released. The binding keys its native state by an actor's memory address, so a
  * new actor at the address of a collected one would read the old tiles.
  */
 const actorByDirectory = new Map<string, Actor>();
 
-function findCurrentActor(dataDirectory: string): Actor | undefined {
+function findActor(dataDirectory: string, positions: Position[]): Actor | undefined {
+  if (positions.some(({ lat }) => Math.abs(lat) > MAX_LATITUDE)) return undefined;
   const directory = findCurrentTileSet(dataDirectory)?.directory;
   if (!directory) return undefined;
   if (!actorByDirectory.has(directory)) {
@@ -34,12 +38,12 @@ export function createValhallaRoutePlanner(dataDirectory: string): RoutePlanner 
   return {
     findRoute: (query) =>
       enqueueRoute(async () => {
-        const actor = findCurrentActor(dataDirectory);
+        const actor = findActor(dataDirectory, [query.from, query.to]);
         return actor ? requestRoute(actor, query) : null;
       }),
     findLegMatrix: (query) =>
       enqueueMatrix(async () => {
-        const actor = findCurrentActor(dataDirectory);
+        const actor = findActor(dataDirectory, query.positions);
         if (actor) return requestLegMatrix(actor, query);
         return query.positions.map(() => query.positions.map(() => null));
       }),

@@ -101,6 +101,19 @@ test('routes from one extract into an adjacent one', async () => {
   expect(await routePlanner.findRoute(query)).not.toBeNull();
 });
 
+test('a street in two overlapping extracts comes from the newer one', async () => {
+  const city = createStreetExtract(createStreetGrid(2000), ROME);
+  const closedStreet = { ...city.ways[0], tags: { highway: 'residential', foot: 'no' } };
+  const streetNodes = city.nodes.filter(({ id }) => closedStreet.nodeIds.includes(id));
+
+  await buildTiles(
+    { dataDirectory },
+    [city, { nodes: streetNodes, ways: [closedStreet] }].map(writeExtract),
+  );
+
+  expect((await findRoute(ROME)).distanceMeters).toBeCloseTo(500, -1);
+});
+
 test('replacesAll drops the earlier cities', async () => {
   await buildTiles({ dataDirectory }, [writeCity(ROME)]);
   await buildTiles({ dataDirectory, replacesAll: true }, [writeCity(CAIRO)]);

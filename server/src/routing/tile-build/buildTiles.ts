@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { constants, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
-import { coversArea } from './extractScan';
+import { writeBuilderInputs } from './builderInputs';
+import { coversArea } from './coverage';
 import { readManifest, type StoredExtract, storeExtract, writeManifest } from './storedExtracts';
 import { runValhallaTool } from './valhallaTools';
 import {
@@ -55,6 +56,21 @@ async function collectExtracts(
   return { extracts, summary };
 }
 
+async function runBuilders(
+  tileSetDirectory: string,
+  extracts: StoredExtract[],
+  onProgress?: ProgressListener,
+): Promise<void> {
+  onProgress?.('Reading streets and country borders');
+  const inputDirectory = resolve(tileSetDirectory, 'inputs');
+  const inputPaths = await writeBuilderInputs(tileSetDirectory, extracts, inputDirectory);
+  const extractPaths = extracts.map(({ fileName }) => resolve(tileSetDirectory, fileName));
+  await runValhallaTool('valhalla_build_admins', tileSetDirectory, extractPaths);
+  onProgress?.('Building tiles');
+  await runValhallaTool('valhalla_build_tiles', tileSetDirectory, inputPaths);
+  await rm(inputDirectory, { recursive: true });
+}
+
 /** Keeps the tile set before `version`, which a running request may still be reading. */
 async function removeOutdatedBuilds(routingDirectory: string, version: number): Promise<void> {
   const keptNames = [String(version), String(version - 1)];
@@ -87,11 +103,7 @@ export async function buildTiles(
       options,
     );
     await writeManifest(outputDirectory, extracts);
-    const fileNames = extracts.map(({ fileName }) => fileName);
-    onProgress?.('Reading country borders');
-    await runValhallaTool('valhalla_build_admins', outputDirectory, fileNames);
-    onProgress?.('Building tiles');
-    await runValhallaTool('valhalla_build_tiles', outputDirectory, fileNames);
+    await runBuilders(outputDirectory, extracts, onProgress);
 
     if (findCurrentTileSet(dataDirectory)?.version !== previousTileSet?.version) {
       throw new Error(`Another build changed ${routingDirectory} meanwhile: run this one again`);

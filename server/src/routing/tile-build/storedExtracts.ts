@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
-import { copyExtract } from './extractCopy';
-import { type Coverage, scanExtract } from './extractScan';
+import { type Coverage, readCoverage } from './coverage';
 import type { PbfFile } from '../../importers/osm/pbf/pbfFile';
 
 /** Valhalla cannot add to existing tiles, so a tile set keeps its extracts for the next build. */
@@ -23,14 +22,8 @@ export async function storeExtract(
   tileSetDirectory: string,
   file: PbfFile,
 ): Promise<StoredExtract> {
-  const { coverage, streetCount, escalatorWayIds, incompleteWayIds } = await scanExtract(file);
-  if (streetCount === 0) throw new Error(`${file.filePath}: the extract holds no streets`);
+  const coverage = await readCoverage(file);
   const fileName = `${randomUUID()}.osm.pbf`;
-  await copyExtract(file, join(tileSetDirectory, fileName), {
-    // Valhalla's builder hangs on a pedestrian area whose outline lacks a node.
-    omittedWayIds: incompleteWayIds,
-    // Valhalla keeps wheelchairs off steps, but not off escalators.
-    inaccessibleWayIds: escalatorWayIds,
-  });
+  await copyFile(file.filePath, join(tileSetDirectory, fileName));
   return { sourceName: basename(file.filePath), fileName, coverage };
 }

@@ -15,14 +15,14 @@ function getToolDirectory(): string {
 export async function runValhallaTool(
   toolName: 'valhalla_build_admins' | 'valhalla_build_tiles',
   tileSetDirectory: string,
-  extractFileNames: string[],
+  extractPaths: string[],
 ): Promise<void> {
   const configFileName = 'valhalla.json';
   const config = createValhallaConfig(tileSetDirectory);
   await writeFile(join(tileSetDirectory, configFileName), JSON.stringify(config));
   const tool = spawn(
     join(getToolDirectory(), toolName),
-    ['--config', configFileName, ...extractFileNames],
+    ['--config', configFileName, ...extractPaths],
     { cwd: tileSetDirectory, stdio: ['ignore', 'ignore', 'pipe'] },
   );
   let lastOutput = '';
