@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { COLORS } from '@/design-system/tokens';
-import { useServices } from '@/services/servicesContext';
+import { usePhotoSource } from '@/hooks/usePhotoSource';
 import type { SearchCategory } from '@contract/search';
 
 import { Illustration } from './Illustration';
@@ -16,19 +16,23 @@ type PhotoProps = {
   category: SearchCategory;
 };
 
-/** Fills its parent. */
-export function Photo({ url, category }: PhotoProps): ReactNode {
-  const { guideApi } = useServices();
-  const [failedUrl, setFailedUrl] = useState<string>();
-  if (!url || url === failedUrl) return <Illustration category={category} />;
+function PhotoImage({ url, category }: PhotoProps & { url: string }): ReactNode {
+  const { source, hasFailed, onError } = usePhotoSource(url);
+  if (hasFailed) return <Illustration category={category} />;
   return (
     <Image
-      source={guideApi.resolvePhotoUrl(url)}
+      testID="photo"
+      source={source}
       recyclingKey={url}
       cachePolicy="memory-disk"
       transition={FADE_DURATION_MS}
-      onError={() => setFailedUrl(url)}
+      onError={onError}
       style={{ flex: 1, backgroundColor: COLORS.control }}
     />
   );
+}
+
+/** Fills its parent. */
+export function Photo({ url, category }: PhotoProps): ReactNode {
+  return url ? <PhotoImage url={url} category={category} /> : <Illustration category={category} />;
 }
