@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { findCityRow } from '../../../server/src/cities/cityRepository';
 import type { CityRow } from '../../../server/src/cities/cityTables';
 import type { Database } from '../../../server/src/database/database';
-import { findCityRow } from '../../../server/src/cities/cityRepository';
 import type { PlaceRow } from '../../../server/src/places/placeTables';
 import { indexCityNames, indexPlaceNames } from '../../../server/src/search/nameIndex';
 

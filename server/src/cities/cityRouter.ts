@@ -9,9 +9,9 @@ import { findCityPage, findCitySummaryRows } from './cityRepository';
 import type { Database } from '../database/database';
 import { createNotFoundError } from '../http/httpError';
 import { parseInput } from '../http/parseInput';
-import { findPlaceResults } from '../search/placeResults';
+import { findPlaceResults } from '../search/results/placeResults';
+import { attachPhotos } from '../search/results/searchResults';
 import type { SearchPlan } from '../search/searchPlan';
-import { attachPhotos } from '../search/searchResults';
 
 const TOP_SIGHT_COUNT = 8;
 

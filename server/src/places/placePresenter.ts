@@ -10,6 +10,7 @@ import { resolveSchedule } from '../opening-hours/schedule';
 import { loadGalleries } from '../photos/galleries';
 import { foldText } from '../text/foldText';
 import { getOtherLanguage, hasArabicLetter } from '../text/localizedText';
+import { getVisitMinutes } from '../walks/stops';
 
 type PlaceNames = Pick<PlaceRow, 'local_name' | 'name_en' | 'name_ar'>;
 
@@ -90,7 +91,7 @@ export async function loadPlaces(
       ...schedule,
       hoursText: schedule.hours ? null : (text.hoursText ?? null),
       feeText: text.feeText ?? null,
-      visitMinutes: row.visit_minutes,
+      visitMinutes: getVisitMinutes(row),
       bestTime: text.bestTime ?? null,
       amenities: row.amenities,
       nearbyAmenities: row.nearby_amenities,

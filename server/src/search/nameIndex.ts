@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import { createCityEntries } from './cityEntries';
-import { createPlaceEntry, INDEXED_PLACE_COLUMNS } from './placeEntry';
+import { createCityEntries } from './entries/cityEntries';
+import { createPlaceEntry, INDEXED_PLACE_COLUMNS } from './entries/placeEntry';
 import { MIN_NOTABLE_PROMINENCE } from './scopes';
 import { addToVocabulary, listCorrectablePrefixes } from './typoCorrection';
 import type { Database } from '../database/database';

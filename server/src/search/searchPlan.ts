@@ -4,7 +4,7 @@ import type { Amenity, Language, Position } from '@contract/common';
 import type { BoundingBox, SearchCategory } from '@contract/search';
 
 import { getBoxAround, isInBox, selectDistance } from './geography';
-import type { SearchText } from './searchText';
+import type { SearchText } from './matching/searchText';
 
 export const NEARBY_RADIUS_METERS = 50_000;
 

@@ -1,12 +1,17 @@
 import type { SuggestQuery, SuggestResponse } from '@contract/search';
 
-import { MIN_MAJOR_POPULATION } from './cityEntries';
 import { findCityIdsNear } from './cityLookup';
-import { findCityMention, findMatchesInCity } from './cityMention';
+import { MIN_MAJOR_POPULATION } from './entries/cityEntries';
 import { getPosition } from './geography';
-import { type CityMatch, findNameMatches, type NameMatches, type PlaceMatch } from './nameMatches';
+import { findCityMention, findMatchesInCity } from './matching/cityMention';
+import {
+  type CityMatch,
+  findNameMatches,
+  type NameMatches,
+  type PlaceMatch,
+} from './matching/nameMatches';
+import { createSearchText, isTagQuery, type SearchText } from './matching/searchText';
 import { MIN_FAMOUS_PROMINENCE, PROMINENT_SCOPES, WORLD_SCOPES } from './scopes';
-import { createSearchText, isTagQuery, type SearchText } from './searchText';
 import { createCitySummary, getCityName } from '../cities/cityPresenter';
 import type { Database } from '../database/database';
 import { createPlaceSummary } from '../places/placePresenter';

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { findTag } from './placeTags';
-import { findCorrections } from './typoCorrection';
-import type { Database } from '../database/database';
-import { splitSearchWords } from '../text/foldText';
+import type { Database } from '../../database/database';
+import { splitSearchWords } from '../../text/foldText';
+import { findCorrections } from '../typoCorrection';
 
 const MAX_TERM_COUNT = 8;
 /** After a query finds nothing, any of its words of this length may be unfinished. */

@@ -2,12 +2,12 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Position } from '@contract/common';
 
-import { getAmenityMask } from './amenityMask';
-import { getBoxAround, isInBox, selectDistance } from './geography';
-import { SPATIAL_TIERS } from './scopes';
-import { isInArea, NEARBY_RADIUS_METERS, type SearchPlan, type TextSearch } from './searchPlan';
+import { getAmenityMask } from '../amenityMask';
+import { getBoxAround, isInBox, selectDistance } from '../geography';
+import { SPATIAL_TIERS } from '../scopes';
+import { isInArea, NEARBY_RADIUS_METERS, type SearchPlan, type TextSearch } from '../searchPlan';
 import { excludeFromIndexes, isAfterKey, type PageRequest } from './searchResults';
-import { matchesText, selectRelevance, selectScopes } from './textMatches';
+import { matchesText, selectRelevance, selectScopes } from '../matching/textMatches';
 
 /** A query for the `id` and `score` of at most one page of `search_places` rows. */
 type Ranking = RawBuilder<unknown>;

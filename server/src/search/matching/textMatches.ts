@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { isTagQuery, type SearchTerm, type SearchText } from './searchText';
-import { MIN_CORRECTED_PREFIX_LENGTH } from './typoCorrection';
+import { MIN_CORRECTED_PREFIX_LENGTH } from '../typoCorrection';
 
 const WHOLE_NAME_BONUS = 300;
-const NAME_START_BONUS = 50;
+const PHRASE_IN_NAME_BONUS = 100;
 
 /** A short word with one letter changed is often another word, as Mario is to Maria. */
 const MIN_LONG_WORD_LENGTH = 7;
@@ -13,8 +13,8 @@ const SHORT_WORD_TYPO_PENALTY = 1000;
 
 const MAX_UNINDEXED_PREFIX_LENGTH = 2;
 
-export function hasLongTerm({ terms }: SearchText): boolean {
-  return terms.some(({ word }) => word.length >= MIN_LONG_WORD_LENGTH);
+export function isOneLongWord({ terms }: SearchText): boolean {
+  return terms.length === 1 && terms[0].word.length >= MIN_LONG_WORD_LENGTH;
 }
 
 /**
@@ -59,7 +59,8 @@ export function matchesText(text: SearchText): RawBuilder<boolean> {
 
 /** Returns the prominence of a matching `search_places` row, adjusted by how well it matches. */
 export function selectRelevance(text: SearchText): RawBuilder<number> {
-  if (isTagQuery(text)) return sql`prominence`;
+  // A café named `Museum` must not lead the museums.
+  const wholeNameBonus = isTagQuery(text) ? 0 : WHOLE_NAME_BONUS;
   const typoPenalties = text.terms
     .filter(({ corrections }) => corrections.length > 0)
     .map(({ word }) => {
@@ -68,8 +69,8 @@ export function selectRelevance(text: SearchText): RawBuilder<number> {
       return sql`- (names not like ${`% ${word}%`})::int * ${penalty}`;
     });
   return sql`(prominence + case
-    when strpos(names, ${`| ${text.phrase}`}) = 0 then 0
-    when strpos(names, ${`| ${text.phrase} |`}) = 0 then ${sql.lit(NAME_START_BONUS)}
-    else ${sql.lit(WHOLE_NAME_BONUS)}
+    when strpos(names, ${` ${text.phrase}`}) = 0 then 0
+    when strpos(names, ${`| ${text.phrase} |`}) = 0 then ${sql.lit(PHRASE_IN_NAME_BONUS)}
+    else ${wholeNameBonus}
   end ${sql.join(typoPenalties, sql` `)})`;
 }

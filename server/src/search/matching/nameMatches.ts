@@ -1,14 +1,14 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { MIN_NOTABLE_PROMINENCE } from './scopes';
-import type { TextSearch } from './searchPlan';
+import { MIN_NOTABLE_PROMINENCE } from '../scopes';
+import type { TextSearch } from '../searchPlan';
 import { correctSearchText, removeTags, type SearchText } from './searchText';
-import { hasLongTerm, matchesText, selectRelevance, selectScopes } from './textMatches';
-import { CITY_SUMMARY_COLUMNS, type CitySummaryRow } from '../cities/cityRepository';
-import type { CityRow } from '../cities/cityTables';
-import type { Database } from '../database/database';
-import { PREPARED } from '../database/preparedStatements';
-import type { PlaceSummaryRow } from '../places/placePresenter';
+import { isOneLongWord, matchesText, selectRelevance, selectScopes } from './textMatches';
+import { CITY_SUMMARY_COLUMNS, type CitySummaryRow } from '../../cities/cityRepository';
+import type { CityRow } from '../../cities/cityTables';
+import type { Database } from '../../database/database';
+import { PREPARED } from '../../database/preparedStatements';
+import type { PlaceSummaryRow } from '../../places/placePresenter';
 
 const MAX_CITY_COUNT = 3;
 const MAX_PLACE_COUNT = 8;
@@ -115,7 +115,7 @@ function mayHaveTypo({ text, cities, places }: NameMatches): boolean {
   if (cities.some((city) => city.place_count > 0)) return false;
   if (places.length === 0) return true;
   if (places.length === MAX_PLACE_COUNT) return false;
-  return hasLongTerm(text) && places.every((place) => place.prominence < MIN_NOTABLE_PROMINENCE);
+  return isOneLongWord(text) && places.every((place) => place.prominence < MIN_NOTABLE_PROMINENCE);
 }
 
 /** Returns the best few cities and places for `text`, with typos corrected if that finds better. */

@@ -1,9 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import type { SearchPlan } from './searchPlan';
-import { excludeFromIndexes } from './searchResults';
+import { excludeFromIndexes } from '../results/searchResults';
+import type { SearchPlan } from '../searchPlan';
 import { formatTextQuery } from './textMatches';
-import { TITLE_SCOPE } from './titleTerms';
+import { TITLE_SCOPE } from '../titleTerms';
 
 /** Returns the condition that a walk or an event matches the text of `plan`, if it has any. */
 export function matchesTitle({ area, textSearch }: SearchPlan): RawBuilder<boolean> {

@@ -3,18 +3,18 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Language } from '@contract/common';
 import type { EventItem } from '@contract/searchItems';
 
-import { selectDistance } from './geography';
-import { isInArea, type SearchPlan } from './searchPlan';
+import { selectDistance } from '../geography';
+import { isInArea, type SearchPlan } from '../searchPlan';
 import { isAfterKey, type PageRequest, type SearchResult } from './searchResults';
-import { matchesTitle } from './titleMatches';
-import type { Database } from '../database/database';
-import { PREPARED } from '../database/preparedStatements';
-import { getEventTime } from '../events/eventPresenter';
-import type { EventRow } from '../events/eventTables';
-import { getPlaceName } from '../places/placePresenter';
-import { selectPlaceId } from '../places/placeRepository';
-import type { PlaceRow } from '../places/placeTables';
-import { getLocalizedValue } from '../text/localizedText';
+import type { Database } from '../../database/database';
+import { PREPARED } from '../../database/preparedStatements';
+import { getEventTime } from '../../events/eventPresenter';
+import type { EventRow } from '../../events/eventTables';
+import { getPlaceName } from '../../places/placePresenter';
+import { selectPlaceId } from '../../places/placeRepository';
+import type { PlaceRow } from '../../places/placeTables';
+import { getLocalizedValue } from '../../text/localizedText';
+import { matchesTitle } from '../matching/titleMatches';
 
 type Venue = Pick<
   PlaceRow,

@@ -5,8 +5,8 @@ import { z } from 'zod';
 import { idSchema, positionSchema } from '@contract/common';
 import type { SearchQuery } from '@contract/search';
 
-import { getPosition } from './geography';
-import { createInvalidInputError } from '../http/httpError';
+import { createInvalidInputError } from '../../http/httpError';
+import { getPosition } from '../geography';
 
 const sortKeySchema = z.tuple([z.number(), idSchema]).optional();
 

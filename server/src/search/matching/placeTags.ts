@@ -1,4 +1,4 @@
-import { splitSearchWords } from '../text/foldText';
+import { splitSearchWords } from '../../text/foldText';
 
 /** Words that people type for a tag, which is a word of a category, place type, cuisine or diet. */
 const SYNONYMS_BY_TAG: Record<string, string> = {

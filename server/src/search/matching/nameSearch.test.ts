@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { indexPlaceNames } from './nameIndex';
-import { CAIRO, insertCity, insertPlace, ROME } from '../../../dev/testing/server/placeFixtures';
-import { setUpSearchTests } from '../../../dev/testing/server/searchFixtures';
+import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/server/placeFixtures';
+import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
+import { indexPlaceNames } from '../nameIndex';
 
 const { database, client, search, searchIds, suggest } = await setUpSearchTests();
 const NEAR_ROME = { lat: 41.9, lng: 12.5 };
@@ -139,6 +139,13 @@ describe('kinds of place', () => {
     });
 
     expect(await searchIds({ q, cityId: ROME.id })).toEqual(['borghese']);
+  });
+
+  test('ranks a place with the word in its name above a similar one with the cuisine', async () => {
+    await insertCafe('cuisine', 'Hai', { cuisines: ['sushi'], prominence: 190 });
+    await insertCafe('name', 'Don Sushi');
+
+    expect(await searchIds({ q: 'sushi', cityId: ROME.id })).toEqual(['name', 'cuisine']);
   });
 
   test('finds a cuisine without treating it as a typo', async () => {

@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import type { PlaceItem } from '@contract/searchItems';
 
 import { rankPlaces } from './placeRanking';
-import type { SearchPlan } from './searchPlan';
+import type { SearchPlan } from '../searchPlan';
 import type { PageRequest, SearchResult } from './searchResults';
-import type { Database } from '../database/database';
-import { PREPARED } from '../database/preparedStatements';
-import { resolveSchedule } from '../opening-hours/schedule';
-import { getPlaceName, type PlaceSummaryRow } from '../places/placePresenter';
-import type { PlaceRow } from '../places/placeTables';
+import type { Database } from '../../database/database';
+import { PREPARED } from '../../database/preparedStatements';
+import { resolveSchedule } from '../../opening-hours/schedule';
+import { getPlaceName, type PlaceSummaryRow } from '../../places/placePresenter';
+import type { PlaceRow } from '../../places/placeTables';
 
 type PlaceCardRow = PlaceSummaryRow &
   Pick<

@@ -4,12 +4,12 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { calculateDistanceMeters } from '@contract/distance';
 
-import { insertPlace, ROME } from '../../../dev/testing/server/placeFixtures';
+import { insertPlace, ROME } from '../../../../dev/testing/server/placeFixtures';
 import {
   insertEvent,
   insertWalk,
   setUpSearchTests,
-} from '../../../dev/testing/server/searchFixtures';
+} from '../../../../dev/testing/server/searchFixtures';
 
 const { database, client, search, searchIds } = await setUpSearchTests();
 const POSITION = { lat: 41.9, lng: 12.5 };

@@ -1,10 +1,10 @@
-import { findCitiesByName, type NamedCityRow } from './cityLookup';
+import { findCitiesByName, type NamedCityRow } from '../cityLookup';
 import { findNameMatches, type NameMatches } from './nameMatches';
 import { createSearchText } from './searchText';
-import { createCitySummary } from '../cities/cityPresenter';
-import type { CitySummaryRow } from '../cities/cityRepository';
-import type { Database } from '../database/database';
-import { splitSearchWords } from '../text/foldText';
+import { createCitySummary } from '../../cities/cityPresenter';
+import type { CitySummaryRow } from '../../cities/cityRepository';
+import type { Database } from '../../database/database';
+import { splitSearchWords } from '../../text/foldText';
 
 const MAX_CITY_NAME_WORD_COUNT = 4;
 

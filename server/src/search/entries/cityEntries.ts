@@ -1,7 +1,7 @@
-import type { SearchTables } from './searchTables';
-import type { CityRow } from '../cities/cityTables';
-import { splitSearchWords } from '../text/foldText';
-import { hasArabicLetter } from '../text/localizedText';
+import type { CityRow } from '../../cities/cityTables';
+import { splitSearchWords } from '../../text/foldText';
+import { hasArabicLetter } from '../../text/localizedText';
+import type { SearchTables } from '../searchTables';
 
 type CityEntry = SearchTables['search_city_names'];
 

@@ -3,15 +3,15 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Amenity } from '@contract/common';
 import type { WalkItem } from '@contract/searchItems';
 
-import { selectDistance } from './geography';
-import { isInArea, type SearchPlan } from './searchPlan';
+import { selectDistance } from '../geography';
+import { isInArea, type SearchPlan } from '../searchPlan';
 import { isAfterKey, type PageRequest, type SearchResult } from './searchResults';
-import { matchesTitle } from './titleMatches';
-import type { Database } from '../database/database';
-import { PREPARED } from '../database/preparedStatements';
-import { selectPlaceId } from '../places/placeRepository';
-import { getLocalizedValue } from '../text/localizedText';
-import type { WalkRow } from '../walks/walkTables';
+import type { Database } from '../../database/database';
+import { PREPARED } from '../../database/preparedStatements';
+import { selectPlaceId } from '../../places/placeRepository';
+import { getLocalizedValue } from '../../text/localizedText';
+import type { WalkRow } from '../../walks/walkTables';
+import { matchesTitle } from '../matching/titleMatches';
 
 type WalkCardRow = Pick<
   WalkRow,

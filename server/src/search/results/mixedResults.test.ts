@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 
-import { insertPlace, ROME } from '../../../dev/testing/server/placeFixtures';
+import { insertPlace, ROME } from '../../../../dev/testing/server/placeFixtures';
 import {
   insertEvent,
   insertWalk,
   setUpSearchTests,
-} from '../../../dev/testing/server/searchFixtures';
+} from '../../../../dev/testing/server/searchFixtures';
 
 const { database, search, searchIds } = await setUpSearchTests();
 const cityId = ROME.id;

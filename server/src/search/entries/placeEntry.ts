@@ -1,7 +1,7 @@
-import { getAmenityMask } from './amenityMask';
-import { getWorldScope } from './scopes';
-import type { PlaceRow } from '../places/placeTables';
-import { listSpellings, splitSearchWords } from '../text/foldText';
+import type { PlaceRow } from '../../places/placeTables';
+import { listSpellings, splitSearchWords } from '../../text/foldText';
+import { getAmenityMask } from '../amenityMask';
+import { getWorldScope } from '../scopes';
 
 export const INDEXED_PLACE_COLUMNS = [
   'id',

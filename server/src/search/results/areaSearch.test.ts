@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { CAIRO, insertCity, insertPlace, ROME } from '../../../dev/testing/server/placeFixtures';
-import { setUpSearchTests } from '../../../dev/testing/server/searchFixtures';
+import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/server/placeFixtures';
+import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
 
 const { database, client, search, searchIds } = await setUpSearchTests();
 const CENTER = { lat: ROME.lat, lng: ROME.lng };

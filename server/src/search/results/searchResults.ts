@@ -2,8 +2,8 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { SearchItem } from '@contract/searchItems';
 
-import type { Database } from '../database/database';
-import { loadGalleries } from '../photos/galleries';
+import type { Database } from '../../database/database';
+import { loadGalleries } from '../../photos/galleries';
 
 export type ItemKind = SearchItem['kind'];
 

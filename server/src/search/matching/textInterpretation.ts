@@ -1,11 +1,11 @@
-import { findCityIdsInBox, findCityIdsNear } from './cityLookup';
+import { findCityIdsInBox, findCityIdsNear } from '../cityLookup';
 import { type CityMention, findCityMention, findMatchesInCity } from './cityMention';
 import { findNameMatches, type PlaceMatch } from './nameMatches';
-import { FAMOUS_SCOPES, PROMINENT_SCOPES, WORLD_SCOPES } from './scopes';
-import type { SearchArea, TextSearch } from './searchPlan';
+import { FAMOUS_SCOPES, PROMINENT_SCOPES, WORLD_SCOPES } from '../scopes';
+import type { SearchArea, TextSearch } from '../searchPlan';
 import { createSearchText, isTagQuery, type SearchText } from './searchText';
-import type { CitySummaryRow } from '../cities/cityRepository';
-import type { Database } from '../database/database';
+import type { CitySummaryRow } from '../../cities/cityRepository';
+import type { Database } from '../../database/database';
 
 const MAX_SEARCHED_CITY_COUNT = 100;
 
