@@ -1,3 +1,66 @@
 import { defineMessages } from '../messageTypes';
 
-export const downloadMessages = defineMessages({ en: {}, ar: {} });
+export const downloadMessages = defineMessages({
+  en: {
+    section: 'Downloads',
+    start: 'Download',
+    contents: {
+      walk: 'Route, photos and your unlocked stories, for use offline',
+      collection: 'Photos and your unlocked stories, for use offline',
+    },
+    statuses: {
+      running: 'Downloading…',
+      paused: 'Download paused',
+      outdated: 'More to download',
+      complete: 'Available offline',
+    },
+    progress: '%{done} of %{total}',
+    missingItems: {
+      one: "1 item isn't on this phone yet",
+      other: "%{count} items aren't on this phone yet",
+    },
+    size: '%{value} MB',
+    withoutLockedStories: 'Without locked stories',
+    pause: 'Pause download',
+    resume: 'Resume',
+    update: 'Update',
+    remove: 'Remove the download of %{title}',
+    removeTitle: 'Remove this download?',
+    removeMessage: "You'll need a connection to download it again.",
+    completed: '%{title} is ready to use offline.',
+    interrupted: "%{title} didn't finish downloading.",
+  },
+  ar: {
+    section: 'التنزيلات',
+    start: 'تنزيل',
+    contents: {
+      walk: 'المسار والصور وحكاياتك المتاحة، لتبقى معك دون اتصال',
+      collection: 'الصور وحكاياتك المتاحة، لتبقى معك دون اتصال',
+    },
+    statuses: {
+      running: 'جارٍ التنزيل…',
+      paused: 'التنزيل متوقف مؤقتًا',
+      outdated: 'هناك جديد للتنزيل',
+      complete: 'متاحة دون اتصال',
+    },
+    progress: '%{done} من %{total}',
+    missingItems: {
+      zero: 'كل العناصر على هاتفك',
+      one: 'عنصر واحد لم يُنزَّل بعد',
+      two: 'عنصران لم يُنزَّلا بعد',
+      few: '%{count} عناصر لم تُنزَّل بعد',
+      many: '%{count} عنصرًا لم يُنزَّل بعد',
+      other: '%{count} عنصر لم يُنزَّل بعد',
+    },
+    size: '%{value} ميغابايت',
+    withoutLockedStories: 'دون الحكايات المقفلة',
+    pause: 'إيقاف التنزيل مؤقتًا',
+    resume: 'استئناف',
+    update: 'تحديث',
+    remove: 'إزالة تنزيل %{title}',
+    removeTitle: 'هل تريد إزالة هذا التنزيل؟',
+    removeMessage: 'ستحتاج إلى اتصال لتنزيله من جديد.',
+    completed: 'أصبحت «%{title}» متاحة دون اتصال.',
+    interrupted: 'لم يكتمل تنزيل «%{title}».',
+  },
+});
