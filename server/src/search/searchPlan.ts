@@ -20,7 +20,7 @@ export type TextSearch = {
   text: SearchText;
   /** The cities whose places are searched, within the area. */
   cityIds: string[];
-  /** The prominence tiers whose places follow those of `cityIds`, wherever they are. */
+  /** The prominence tiers whose places follow those of `cityIds`. Only a viewport bounds them. */
   worldScopes: string[];
   /** True if a place from `worldScopes` must have the query as a whole name. */
   needsWholeName: boolean;

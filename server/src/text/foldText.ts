@@ -49,10 +49,16 @@ export function splitSearchWords(text: string): string[] {
 
 /**
  * Returns the distinct ways to type `name`, each as its search words joined by spaces:
- * `Sant'Angelo` gives `santangelo` and `sant angelo`, and `Kinkaku-ji` also gives `kinkakuji`.
+ * `Sant'Angelo` gives `santangelo` and `sant angelo`, and `St Peter` also gives `saint peter`.
  */
 export function listSpellings(name: string): string[] {
-  const variants = new Set([name, name.replace(APOSTROPHES, ' '), name.replaceAll('-', '')]);
+  const variants = new Set([
+    name,
+    name.replace(APOSTROPHES, ' '),
+    name.replaceAll('-', ''),
+    name.replace(/\bSt\b/, 'Saint'),
+    name.replace(/\bSaint\b/, 'St'),
+  ]);
   const spellings = [...variants].map((variant) => splitSearchWords(variant).join(' '));
   return [...new Set(spellings)].filter(Boolean);
 }

@@ -60,6 +60,8 @@ describe('place names', () => {
   test.each([
     ['castel santangelo', "Castel Sant'Angelo"],
     ['sant angelo', 'Castel Sant’Angelo'],
+    ['saint peters basilica', 'St Peter’s Basilica'],
+    ['st nicholas', 'Saint Nicholas Cathedral'],
     ['castel s', "Castel Sant'Angelo"],
     ['musee oceanographique', 'Musée Océanographique'],
     ['ابراهيم', 'إبراهيم'],
@@ -116,6 +118,15 @@ describe('place names', () => {
     expect(await searchIds({ q: 'colosseum', bbox: '12.6,41.8,12.7,42' })).toEqual([]);
   });
 
+  test('searches every city of a bbox that holds more than a hundred', async () => {
+    for (let index = 0; index < 100; index += 1) {
+      await insertCity(database, { id: `city-${index}`, place_count: 10 });
+    }
+    await insertCafe('outside', 'Colosseum', { city_id: CAIRO.id });
+
+    expect(await searchIds({ q: 'colosseum', bbox: '12,41,13,42' })).toEqual(['colosseum']);
+  });
+
   test('omits a place that is no longer listed', async () => {
     await database.updateTable('places').set({ is_listed: false }).execute();
     await indexPlaceNames(database, ['colosseum']);
@@ -146,6 +157,12 @@ describe('kinds of place', () => {
     await insertCafe('name', 'Don Sushi');
 
     expect(await searchIds({ q: 'sushi', cityId: ROME.id })).toEqual(['name', 'cuisine']);
+  });
+
+  test('finds a place whose kind is given only by its name', async () => {
+    await insertPlace(database, { id: 'temple', name_en: 'Temple of Vesta' });
+
+    expect(await searchIds({ q: 'temples in rome' })).toEqual(['temple']);
   });
 
   test('finds a cuisine without treating it as a typo', async () => {

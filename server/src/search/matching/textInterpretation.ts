@@ -29,9 +29,10 @@ async function findCityIds(database: Database, area: SearchArea): Promise<string
   }
 }
 
-function getWorldScopes(area: SearchArea, text: SearchText): string[] {
+function getWorldScopes(area: SearchArea, text: SearchText, cityIds: string[]): string[] {
   if (area.kind === 'world') return WORLD_SCOPES;
-  return area.kind === 'viewport' || isTagQuery(text) ? [] : PROMINENT_SCOPES;
+  if (area.kind === 'viewport') return cityIds.length < MAX_SEARCHED_CITY_COUNT ? [] : WORLD_SCOPES;
+  return isTagQuery(text) ? [] : PROMINENT_SCOPES;
 }
 
 /** Returns undefined if the words beside the city's name match nothing in that city. */
@@ -76,26 +77,27 @@ export async function interpretText(
   const typedText = createSearchText(words);
   const canNameCity = area.kind !== 'viewport' && !isTagQuery(typedText);
   const cityIds = await findCityIds(database, area);
-  const worldScopes = getWorldScopes(area, typedText);
+  const worldScopes = getWorldScopes(area, typedText, cityIds);
   const [{ text, places, cities }, mention] = await Promise.all([
     findNameMatches(database, typedText, { cityIds, worldScopes }),
     canNameCity ? findCityMention(database, words) : undefined,
   ]);
-  const isCorrected = text !== typedText;
+  const exactMatch = text === typedText ? places.at(0) : undefined;
 
-  if (mention && isCityMeant(mention, cityIds, isCorrected ? undefined : places[0])) {
+  if (mention && isCityMeant(mention, cityIds, exactMatch)) {
     const interpretation = await searchMentionedCity(database, mention, text.phrase);
     if (interpretation) return interpretation;
   }
 
   const hasLocalMatch = places.some((place) => cityIds.includes(place.city_id));
+  // An unfinished or misspelt city name.
   const [city] = cities;
-  if (canNameCity && city && !hasLocalMatch) {
-    const isBestGuess = city.place_count > 0 && (isCorrected || places.length === 0);
-    if (isBestGuess) return { area: { kind: 'city', cityId: city.id }, namedCity: city };
+  const hasPlaceMatch = hasLocalMatch || exactMatch !== undefined;
+  if (canNameCity && city?.place_count > 0 && !hasPlaceMatch) {
+    return { area: { kind: 'city', cityId: city.id }, namedCity: city };
   }
 
-  const needsWholeName = hasLocalMatch && worldScopes.length > 0;
+  const needsWholeName = hasLocalMatch && worldScopes === PROMINENT_SCOPES;
   return {
     area,
     textSearch: {

@@ -37,7 +37,7 @@ export function formatTextQuery(terms: SearchTerm[], scope: string): string {
       const isLongPrefix = isPrefix && word.length >= MIN_CORRECTED_PREFIX_LENGTH;
       const alternatives = [
         formatLexeme(word, isPrefix),
-        ...tags.map((tag) => formatLexeme(`#${tag}`, false)),
+        ...tags.flatMap((tag) => [formatLexeme(`#${tag}`, false), formatLexeme(tag, false)]),
         ...corrections.map((correction) => formatLexeme(correction, isLongPrefix)),
       ];
       return `(${alternatives.join(' | ')})`;

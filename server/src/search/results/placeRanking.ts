@@ -21,10 +21,10 @@ const SCOPE_SCORE_STEP = 100_000;
 
 /**
  * Near a position, a sight ranks as if it were closer by a credit that grows with the square of its
- * prominence above this: 200 m at 400, and 9.8 km at 1000.
+ * prominence above this: 300 m at 400, and 14.7 km at 1000.
  */
 const MIN_CREDITED_PROMINENCE = 300;
-const CREDIT_FACTOR = 0.02;
+const CREDIT_FACTOR = 0.03;
 
 function calculateDistanceCredit(prominence: number): number {
   return CREDIT_FACTOR * (prominence - MIN_CREDITED_PROMINENCE) ** 2;
@@ -115,6 +115,7 @@ function rankTextMatches(textSearch: TextSearch, plan: SearchPlan, page: PageReq
     sql`city_id = any(${cityIds}) and ${isInArea(area, LOCATION)}`,
   );
   const isElsewhere = sql<boolean>`not ${isLocal}
+    and ${area.kind === 'viewport' ? excludeFromIndexes(isInArea(area, LOCATION)) : sql`true`}
     and strpos(names, ${needsWholeName ? `| ${text.phrase} |` : ''}) > 0`;
   if (distanceOrigin) {
     const score = sql<number>`-${selectDistance(LOCATION, distanceOrigin)}`;
