@@ -22,8 +22,7 @@ program
     const { places, walks } = await withDatabase((database) =>
       importGuides({ database, routePlanner }, filePaths),
     );
-    console.log(formatImportSummary('Places', places));
-    console.log(formatImportSummary('Walks', walks));
+    console.log(`${formatImportSummary('Places', places)}\n${formatImportSummary('Walks', walks)}`);
   });
 
 runProgram(() => program.parseAsync());

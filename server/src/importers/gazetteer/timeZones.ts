@@ -3,8 +3,10 @@ import { LRUCache } from 'lru-cache';
 
 import type { Position } from '@contract/common';
 
+const MAX_CACHED_TILE_COUNT = 16;
+
 // The default cache keeps every boundary tile that it has read.
-setCache({ store: new LRUCache({ max: 500 }) });
+setCache({ store: new LRUCache({ max: MAX_CACHED_TILE_COUNT }) });
 
 /** Returns the IANA time zone of `position`, or undefined in international waters. */
 export function findTimeZone({ lat, lng }: Position): string | undefined {

@@ -182,6 +182,15 @@ describe('a second import', () => {
     expect(summary.removedCount).toBe(0);
   });
 
+  test('of an extract that was filtered to a few places unlists nothing', async () => {
+    const nodes = createGrid([1, 2, 3, 4, 5]);
+    await importExtract({ nodes });
+    const summary = await importExtract({
+      nodes: nodes.filter(({ id }) => [11, 15, 51, 55].includes(id)),
+    });
+    expect(summary.removedCount).toBe(0);
+  });
+
   test('of another area with the same file name and header box unlists nothing', async () => {
     await importExtract({ headerBox: [-180, -90, 180, 90], nodes: createGrid([1, 2, 3]) });
     const summary = await importExtract({

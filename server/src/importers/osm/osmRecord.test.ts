@@ -36,6 +36,7 @@ describe('category', () => {
     { leisure: 'park' },
     { historic: 'memorial', memorial: 'plaque' },
     { tourism: 'hotel', leisure: 'garden', wikipedia: 'en:Aurora' },
+    { leisure: 'garden', stars: '5', wikipedia: 'en:Aurora' },
     { tourism: 'attraction', attraction: 'animal' },
     { 'disused:amenity': 'cafe' },
   ])('%o is not a place', (tags) => {

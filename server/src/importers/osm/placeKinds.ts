@@ -83,7 +83,7 @@ const CLOSURE_KEYS = ['disused', 'abandoned', 'closed'];
 
 /** Even minor statues have a Wikidata ID, so an ID alone suffices only for a park or a square. */
 function isNotable(tags: Tags): boolean {
-  if (LODGING_VALUES.includes(tags.tourism ?? '')) return false;
+  if (LODGING_VALUES.includes(tags.tourism ?? '') || tags.stars || tags.rooms) return false;
   if (tags.wikipedia || tags.tourism === 'attraction') return true;
   return Boolean(tags.wikidata && (tags.leisure || tags.place || tags['name:en']));
 }

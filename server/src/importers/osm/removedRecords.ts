@@ -76,11 +76,12 @@ export function createRemovalTracker(database: Database, file: PbfFile): Removal
       const isSameExtract =
         origin.startsWith(label) &&
         absentRecords.length <= Math.max(MAX_EDITED_COUNT, MAX_EDITED_FRACTION * earlierCount);
-      removedRecords.push(
-        absentRecords.filter(
-          ({ position }) => isSameExtract || (position && isSurrounded(position, findNodesNear)),
-        ),
+      const coveredRecords = absentRecords.filter(
+        ({ position }) => isSameExtract || (position && isSurrounded(position, findNodesNear)),
       );
+      // A file that lacks most of the places in its own area was filtered by tag.
+      if (coveredRecords.length <= Math.max(MAX_EDITED_COUNT, sharedCount))
+        removedRecords.push(coveredRecords);
     }
     return removedRecords.flat();
   }

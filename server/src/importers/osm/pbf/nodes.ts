@@ -1,7 +1,6 @@
-import type Pbf from 'pbf';
+import Pbf from 'pbf';
 
 import {
-  decodeDeltas,
   decodeTags,
   GROUP_FIELDS,
   type PrimitiveBlock,
@@ -14,8 +13,11 @@ type NodeVisitor = (id: number, lat: number, lng: number, tags: Tags | undefined
 
 type EncodedNode = { id: number; lat: number; lng: number; keys: number[]; values: number[] };
 
-/** `tagIndexes` alternates keys and values, with a 0 after the tags of each node. */
-type DenseNodes = { ids: number[]; lats: number[]; lngs: number[]; tagIndexes: number[] };
+/**
+ * A reader for each packed field. IDs and coordinates are differences from the previous node.
+ * `tagIndexes` alternates keys and values, with a 0 after the tags of each node.
+ */
+type DenseNodes = Partial<Record<'ids' | 'lats' | 'lngs' | 'tagIndexes', Pbf>>;
 
 // Field numbers of the Node and DenseNodes messages in OpenStreetMap's osmformat.proto.
 const FIELDS = { id: 1, keys: 2, values: 3, lat: 8, lng: 9, denseTags: 10 };
@@ -30,10 +32,26 @@ function readNodeField(field: number, node: EncodedNode, reader: Pbf): void {
 }
 
 function readDenseNodesField(field: number, nodes: DenseNodes, reader: Pbf): void {
-  if (field === FIELDS.id) nodes.ids = decodeDeltas(reader.readBytes());
-  if (field === FIELDS.lat) nodes.lats = decodeDeltas(reader.readBytes());
-  if (field === FIELDS.lng) nodes.lngs = decodeDeltas(reader.readBytes());
-  if (field === FIELDS.denseTags) reader.readPackedVarint(nodes.tagIndexes);
+  if (field === FIELDS.id) nodes.ids = new Pbf(reader.readBytes());
+  if (field === FIELDS.lat) nodes.lats = new Pbf(reader.readBytes());
+  if (field === FIELDS.lng) nodes.lngs = new Pbf(reader.readBytes());
+  if (field === FIELDS.denseTags) nodes.tagIndexes = new Pbf(reader.readBytes());
+}
+
+function readDenseTags(
+  block: PrimitiveBlock,
+  tagIndexes: Pbf,
+  requiredKeys: ReadonlySet<string>,
+): Tags | undefined {
+  const keys: number[] = [];
+  const values: number[] = [];
+  while (tagIndexes.pos < tagIndexes.length) {
+    const key = tagIndexes.readVarint();
+    if (key === 0) break;
+    keys.push(key);
+    values.push(tagIndexes.readVarint());
+  }
+  return keys.length > 0 ? decodeTags(block, { keys, values }, requiredKeys) : undefined;
 }
 
 /** Visits every node of `block`. Only a node with one of `requiredKeys` comes with its tags. */
@@ -56,21 +74,16 @@ export function visitNodes(
   });
 
   visitElements(block, GROUP_FIELDS.denseNodes, (reader) => {
-    const emptyNodes: DenseNodes = { ids: [], lats: [], lngs: [], tagIndexes: [] };
-    const { ids, lats, lngs, tagIndexes } = reader.readMessage(readDenseNodesField, emptyNodes);
-    let cursor = 0;
-    const readTags = (): Tags | undefined => {
-      const keys: number[] = [];
-      const values: number[] = [];
-      while (tagIndexes[cursor]) {
-        keys.push(tagIndexes[cursor++]);
-        values.push(tagIndexes[cursor++]);
-      }
-      return decodeTags(block, { keys, values }, requiredKeys);
-    };
-    for (let index = 0; index < ids.length; index++, cursor++) {
-      const tags = tagIndexes[cursor] ? readTags() : undefined;
-      visitEncodedNode(ids[index], lats[index], lngs[index], tags);
+    const { ids, lats, lngs, tagIndexes } = reader.readMessage(readDenseNodesField, {});
+    if (!ids || !lats || !lngs) return;
+    let id = 0;
+    let lat = 0;
+    let lng = 0;
+    while (ids.pos < ids.length) {
+      id += ids.readSVarint();
+      lat += lats.readSVarint();
+      lng += lngs.readSVarint();
+      visitEncodedNode(id, lat, lng, tagIndexes && readDenseTags(block, tagIndexes, requiredKeys));
     }
   });
 }

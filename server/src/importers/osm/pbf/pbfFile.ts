@@ -26,7 +26,7 @@ const SUPPORTED_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 
 /** Blocks are inflated on other threads while the caller decodes an earlier one. */
 const READ_AHEAD_BYTES = 1024 * 1024;
-const INFLATE_OPTIONS = { maxOutputLength: MAX_BLOB_BYTES, chunkSize: 1024 * 1024 };
+const INFLATE_OPTIONS = { maxOutputLength: MAX_BLOB_BYTES, chunkSize: 256 * 1024 };
 
 const inflateAsync = promisify(inflate);
 
