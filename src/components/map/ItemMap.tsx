@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import {
+  clampNumber,
   fitCamera,
   getSearchBounds,
   type MapCamera,
@@ -46,7 +47,9 @@ export function ItemMap({ defaultCamera }: ItemMapProps): ReactNode {
   const clusters = useMemo(() => clusterItems(viewport.items, zoom), [viewport.items, zoom]);
 
   function zoomToItems(items: MapItem[]): void {
-    const camera = fitCamera(items, getFrameSize(windowSize), MAX_ZOOM);
+    // At street level, two more levels usually separate the pins and keep their surroundings in view.
+    const maxZoom = clampNumber(zoom + 2, NEAR_ME_ZOOM, MAX_ZOOM);
+    const camera = fitCamera(items, getFrameSize(windowSize), maxZoom);
     setTargetCamera({ ...camera, zoom: Math.max(camera.zoom, zoom + 1) });
   }
 
