@@ -10,6 +10,10 @@ export class RequestError extends Error {
   }
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof RequestError && error.kind === 'notFound';
+}
+
 /** `status` is undefined when no response arrived. */
 export function classifyStatus(status: number | undefined): RequestFailureKind {
   if (status === undefined) return 'network';

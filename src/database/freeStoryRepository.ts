@@ -1,17 +1,21 @@
-import { getStoryAccess, type StoryAccess } from '@/domain/storyAccess';
+import { getStoryAccess, type StoryAccess, type StoryRights } from '@/domain/storyAccess';
 import type { Place } from '@contract/places';
 
 import { readIsPremium } from './entitlementRepository';
 import type { LocalDatabase } from './localDatabase';
 import type { SqlExecutor } from './sqlConnection';
 
-export async function readStoryAccess(executor: SqlExecutor, place: Place): Promise<StoryAccess> {
-  return getStoryAccess(place, {
+export async function readStoryRights(executor: SqlExecutor): Promise<StoryRights> {
+  return {
     isPremium: await readIsPremium(executor),
     freeStories: await executor.getRows(
       'SELECT city_id AS cityId, place_id AS placeId FROM free_stories',
     ),
-  });
+  };
+}
+
+export async function readStoryAccess(executor: SqlExecutor, place: Place): Promise<StoryAccess> {
+  return getStoryAccess(place, await readStoryRights(executor));
 }
 
 /** Spends the city's free story on `place` if it is on offer. Returns whether `place` is unlocked. */

@@ -20,6 +20,16 @@ export function formatLongDate(date: Date): string {
   return formatCalendarDate(date, { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
+/** `January 2027` */
+export function formatMonth(date: Date): string {
+  return formatCalendarDate(date, { month: 'long', year: 'numeric' });
+}
+
+/** `S` */
+export function formatWeekdayInitial(date: Date): string {
+  return formatCalendarDate(date, { weekday: 'narrow' });
+}
+
 /** `day` 0 is Sunday, as 1 January 2023 was. */
 export function formatWeekday(day: number): string {
   return formatCalendarDate(new Date(2023, 0, 1 + day), { weekday: 'long' });

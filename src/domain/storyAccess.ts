@@ -8,7 +8,10 @@ export type StoryRights = {
   freeStories: { cityId: string; placeId: string }[];
 };
 
-export function getStoryAccess(place: Place, { isPremium, freeStories }: StoryRights): StoryAccess {
+export function getStoryAccess(
+  place: Pick<Place, 'id' | 'formerIds' | 'cityId'>,
+  { isPremium, freeStories }: StoryRights,
+): StoryAccess {
   const placeIds = [place.id, ...place.formerIds];
   if (isPremium || freeStories.some(({ placeId }) => placeIds.includes(placeId))) return 'unlocked';
   return freeStories.some(({ cityId }) => cityId === place.cityId) ? 'locked' : 'freeOffer';

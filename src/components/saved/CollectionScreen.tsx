@@ -9,6 +9,7 @@ import { formatMessage } from '@/i18n/formatMessage';
 import { CollectionHeader } from './CollectionHeader';
 import { CollectionMenu } from './CollectionMenu';
 import { SavedItemList } from './SavedItemList';
+import { ShareCollectionButton } from './ShareCollectionButton';
 import { useCollections } from './useCollections';
 import { ReadFailure } from '../feedback/ReadFailure';
 import { StackPage } from '../navigation/StackPage';
@@ -60,7 +61,12 @@ export function CollectionScreen({ collectionId }: CollectionScreenProps): React
   return (
     <StackPage
       title={collection.name}
-      actions={!collection.isDefault && <CollectionMenu collection={collection} />}
+      actions={
+        <>
+          {collection.placeCount > 0 && <ShareCollectionButton collection={collection} />}
+          {!collection.isDefault && <CollectionMenu collection={collection} />}
+        </>
+      }
       footer={
         collection.placeCount > 1 && (
           <PillButton

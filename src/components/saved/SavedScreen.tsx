@@ -6,7 +6,9 @@ import { formatMessage } from '@/i18n/formatMessage';
 import { CollectionSection } from './CollectionSection';
 import { NewCollectionButton } from './NewCollectionButton';
 import { RecentSearchSection } from './RecentSearchSection';
+import { DownloadsSection } from '../download/DownloadsSection';
 import { TabPage } from '../navigation/TabPage';
+import { PlannedWalksSection } from '../plan/PlannedWalksSection';
 import { ScanHistorySection } from '../scan/ScanHistorySection';
 import { FLOATING_STORY_BAR_CLEARANCE, FloatingStoryBar } from '../story/FloatingStoryBar';
 import { ActiveWalkCard } from '../walk/ActiveWalkCard';
@@ -18,6 +20,8 @@ export function SavedScreen(): ReactNode {
         <View className="px-margin" style={{ paddingBottom: FLOATING_STORY_BAR_CLEARANCE }}>
           <ActiveWalkCard />
           <CollectionSection />
+          <PlannedWalksSection />
+          <DownloadsSection />
           <ScanHistorySection />
           <RecentSearchSection />
         </View>

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { subDays } from 'date-fns/subDays';
 
 import { PLACE_SOURCE, refreshRecord } from '@/api/recordSources';
-import { RequestError } from '@/api/requestError';
+import { isNotFoundError } from '@/api/requestError';
 import { listOutdatedPlaceIds } from '@/database/savedItemRepository';
 import { LOCAL_QUERY_KEY } from '@/hooks/localData';
 import type { Services } from '@/services/services';
@@ -22,7 +22,7 @@ async function refreshPlaces(
     try {
       await refreshRecord(services, PLACE_SOURCE, placeId);
     } catch (error) {
-      if (!(error instanceof RequestError && error.kind === 'notFound')) return;
+      if (!isNotFoundError(error)) return;
     }
   }
 }

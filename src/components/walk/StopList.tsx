@@ -11,6 +11,7 @@ import { formatMessage } from '@/i18n/formatMessage';
 import { usePreferenceStore } from '@/store/preferenceStore';
 import type { Place } from '@contract/places';
 
+import { StopNumber } from './StopNumber';
 import type { WalkLeg } from './useWalkLegs';
 import { Thumbnail } from '../photo/Thumbnail';
 
@@ -26,13 +27,7 @@ function StopRow({ stop, stopNumber, isCurrent }: StopRowProps): ReactNode {
       ])}
       leading={
         <>
-          <View
-            className={`h-7 w-7 items-center justify-center rounded-full ${isCurrent ? 'bg-accent' : 'bg-walk'}`}
-          >
-            <Typography variant="captionStrong" color="background" maxFontSizeMultiplier={1.2}>
-              {stopNumber}
-            </Typography>
-          </View>
+          <StopNumber value={stopNumber} isCurrent={isCurrent} />
           <Thumbnail url={stop.cardPhotos[0]} category={stop.category} />
         </>
       }

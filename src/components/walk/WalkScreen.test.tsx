@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { savePlannedWalk } from '@/database/plannedWalkRepository';
 
 import { COLOSSEUM, EGYPTIAN_MUSEUM, ROME_WALK } from '../../../dev/fakes/app/fixedRecords';
+import { ROME_PLAN } from '../../../dev/testing/app/planFixtures';
 import { launchApp, pressControl, renderApp } from '../../../dev/testing/app/renderApp';
 import { createTestServices } from '../../../dev/testing/app/testServices';
 
@@ -72,11 +73,7 @@ test.each([
 
 test('a planned walk starts without being requested from the server', async () => {
   const services = await createTestServices();
-  await savePlannedWalk(services.database, {
-    walk: { ...ROME_WALK, id: 'plan-1' },
-    visits: [],
-    skipped: [],
-  });
+  await savePlannedWalk(services.database, ROME_PLAN);
   await launchApp(services, '/walk/plan-1');
   await pressControl('Start');
   expect(screen.getByText('Stop 1 of 4')).toBeOnTheScreen();

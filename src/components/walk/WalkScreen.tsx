@@ -8,10 +8,12 @@ import { useWalk } from '@/hooks/useWalk';
 import { RouteSections } from './RouteSections';
 import { StartButtons } from './StartButtons';
 import { WalkIntroduction } from './WalkIntroduction';
+import { DownloadRow } from '../download/DownloadRow';
 import { PendingRecordPage } from '../feedback/PendingRecordPage';
 import { PhotoGallery } from '../gallery/PhotoGallery';
 import { DetailPage } from '../navigation/DetailPage';
 import { MissingRouteScreen } from '../navigation/MissingRouteScreen';
+import { SharePlanButton } from '../plan/SharePlanButton';
 
 type WalkScreenProps = { walkId: string };
 
@@ -28,11 +30,13 @@ export function WalkScreen({ walkId }: WalkScreenProps): ReactNode {
   return (
     <DetailPage
       title={walk.title}
+      actions={plan && <SharePlanButton plan={plan} isOverPhoto />}
       header={<PhotoGallery gallery={walk} category="walk" />}
       footer={<StartButtons walk={latestWalk ?? walk} state={progress?.state} />}
     >
       <WalkIntroduction walk={walk} isFinished={progress?.state === 'finished'} />
-      <RouteSections walk={walk} currentIndex={activeProgress?.currentIndex} />
+      <DownloadRow kind="walk" id={walkId} title={walk.title} />
+      <RouteSections walk={walk} plan={plan} currentIndex={activeProgress?.currentIndex} />
     </DetailPage>
   );
 }
