@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { formatMessage } from '@/i18n/formatMessage';
@@ -27,12 +27,14 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   return (
     <Portal>
-      <Dialog visible={isOpen} onDismiss={onCancel}>
-        <View className="gap-3 px-6 pb-4">
-          <Typography accessibilityRole="header" variant="section">
-            {title}
-          </Typography>
-          <Typography color="secondary">{message}</Typography>
+      <Dialog visible={isOpen} onDismiss={onCancel} style={{ maxHeight: '90%' }}>
+        <View className="shrink gap-3 px-6 pb-4">
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3">
+            <Typography accessibilityRole="header" variant="section">
+              {title}
+            </Typography>
+            <Typography color="secondary">{message}</Typography>
+          </ScrollView>
           <View className="flex-row flex-wrap justify-end gap-2">
             <PillButton variant="text" label={formatMessage('common.cancel')} onPress={onCancel} />
             <PillButton variant="danger" label={confirmLabel} onPress={onConfirm} />
