@@ -8,17 +8,21 @@ import { reportWriteFailure } from './writeFailure';
 /** The in-memory copy of the stored preferences, filled before the first screen renders. */
 export const usePreferenceStore = createResettableStore<Preferences>(DEFAULT_PREFERENCES);
 
-/** Stores `changes`, then applies them. Resolves to false after telling the user of a failed write. */
+/** Applies `changes` at once and stores them. A failed write is undone, shown, and resolves to false. */
 export async function savePreferences(
   database: LocalDatabase,
   changes: Partial<Preferences>,
 ): Promise<boolean> {
+  const previousEntries = Object.entries(usePreferenceStore.getState()).filter(
+    ([name]) => name in changes,
+  );
+  usePreferenceStore.setState(changes);
   try {
     await writePreferences(database, changes);
+    return true;
   } catch {
+    usePreferenceStore.setState(Object.fromEntries(previousEntries));
     reportWriteFailure();
     return false;
   }
-  usePreferenceStore.setState(changes);
-  return true;
 }
