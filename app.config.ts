@@ -1,5 +1,6 @@
+// Expo transpiles this file alone; tsx loads the TypeScript files that it imports.
 import 'tsx/cjs';
 
-import { baseConfig } from './config/baseConfig';
+import { createAppConfig } from './config/appConfig';
 
-export default baseConfig;
+export default createAppConfig(process.env);
