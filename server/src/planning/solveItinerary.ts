@@ -1,6 +1,6 @@
 import type { MinuteRange } from '../opening-hours/timeSpans';
 
-/** All times are minutes from the start of the plan. `Infinity` stands for "no route". */
+/** All times are whole minutes from the start of the plan. `Infinity` stands for "no route". */
 export type ItineraryProblem = {
   stops: {
     /** The walking time from the start position. */
@@ -24,6 +24,9 @@ export type Visit = {
 
 export const ALWAYS_OPEN: MinuteRange[] = [{ start: -Infinity, end: Infinity }];
 
+/** Stands for `Infinity` in integer arrays. */
+const UNREACHABLE = 1_000_000;
+
 /** Returns the earliest end of a visit after `arrivalMinute`, or `Infinity` if none fits. */
 function getDepartureMinute(
   problem: ItineraryProblem,
@@ -43,48 +46,78 @@ function countBits(bitSet: number): number {
   return bitSet === 0 ? 0 : 1 + countBits(bitSet & (bitSet - 1));
 }
 
+function getLowestBitIndex(bitSet: number): number {
+  return 31 - Math.clz32(bitSet & -bitSet);
+}
+
 /**
- * The Held-Karp algorithm. A state is a bit set of visited stops and the last of them. Arriving
- * earlier is never worse, since one can wait, so each state needs only its earliest departure.
+ * The Held-Karp algorithm. A state is a bit set of visited stops and the last of them, at the index
+ * `visitedSet * stopCount + lastIndex`. Arriving earlier is never worse, since one can wait, so each
+ * state needs only its earliest departure.
  */
-function findBestOrder(problem: ItineraryProblem): number[] {
+function calculateDepartures(problem: ItineraryProblem): Int32Array {
   const { stops, walkMinutes } = problem;
   const stopCount = stops.length;
-  const setCount = 2 ** stopCount;
-  const departureMinutes = new Float64Array(setCount * stopCount).fill(Infinity);
-  const previousStates = new Int32Array(setCount * stopCount).fill(-1);
-  let best = { state: -1, visitCount: 0, departureMinute: Infinity };
+  const setCount = 1 << stopCount;
+  const departures = new Int32Array(setCount * stopCount).fill(UNREACHABLE);
+  const walkMinutesByDestination = stops.map((_, toIndex) =>
+    Int32Array.from(walkMinutes, (row) => Math.min(row[toIndex], UNREACHABLE)),
+  );
 
   for (let visitedSet = 1; visitedSet < setCount; visitedSet++) {
-    const visitCount = countBits(visitedSet);
-    for (let lastIndex = 0; lastIndex < stopCount; lastIndex++) {
-      const previousSet = visitedSet & ~(1 << lastIndex);
-      if (previousSet === visitedSet) continue;
-      const state = visitedSet * stopCount + lastIndex;
-
-      let arrivalMinute = previousSet === 0 ? stops[lastIndex].approachMinutes : Infinity;
-      for (let previousIndex = 0; previousIndex < stopCount; previousIndex++) {
-        const previousState = previousSet * stopCount + previousIndex;
-        if (departureMinutes[previousState] >= arrivalMinute) continue;
-        const minute = departureMinutes[previousState] + walkMinutes[previousIndex][lastIndex];
-        if (minute < arrivalMinute) {
-          arrivalMinute = minute;
-          previousStates[state] = previousState;
-        }
+    for (let lastBits = visitedSet; lastBits !== 0; lastBits &= lastBits - 1) {
+      const lastIndex = getLowestBitIndex(lastBits);
+      const previousSet = visitedSet ^ (1 << lastIndex);
+      const minutesToLast = walkMinutesByDestination[lastIndex];
+      let arrivalMinute = UNREACHABLE;
+      for (let bits = previousSet; bits !== 0; bits &= bits - 1) {
+        const index = getLowestBitIndex(bits);
+        arrivalMinute = Math.min(
+          arrivalMinute,
+          departures[previousSet * stopCount + index] + minutesToLast[index],
+        );
       }
-
-      const departureMinute = getDepartureMinute(problem, lastIndex, arrivalMinute);
-      departureMinutes[state] = departureMinute;
-      if (departureMinute === Infinity || visitCount < best.visitCount) continue;
-      if (visitCount > best.visitCount || departureMinute < best.departureMinute) {
-        best = { state, visitCount, departureMinute };
-      }
+      const minute = previousSet === 0 ? stops[lastIndex].approachMinutes : arrivalMinute;
+      if (minute >= problem.endMinute) continue;
+      const departureMinute = getDepartureMinute(problem, lastIndex, minute);
+      if (departureMinute < UNREACHABLE)
+        departures[visitedSet * stopCount + lastIndex] = departureMinute;
     }
   }
+  return departures;
+}
 
+/** Returns the largest set of stops that fits and, among those, the one that finishes earliest. */
+function findBestSet(departures: Int32Array, stopCount: number): number {
+  let best = { visitedSet: 0, visitCount: 0, finishMinute: UNREACHABLE };
+  for (let visitedSet = (1 << stopCount) - 1; visitedSet > 0; visitedSet--) {
+    const visitCount = countBits(visitedSet);
+    if (visitCount < best.visitCount) continue;
+    const finishMinute = Math.min(
+      ...departures.subarray(visitedSet * stopCount, (visitedSet + 1) * stopCount),
+    );
+    if (finishMinute < (visitCount > best.visitCount ? UNREACHABLE : best.finishMinute)) {
+      best = { visitedSet, visitCount, finishMinute };
+    }
+  }
+  return best.visitedSet;
+}
+
+/** Reads the order backwards: each stop follows the one from which it is reached earliest. */
+function findBestOrder(problem: ItineraryProblem): number[] {
+  const stopCount = problem.stops.length;
+  const departures = calculateDepartures(problem);
   const order: number[] = [];
-  for (let state = best.state; state !== -1; state = previousStates[state]) {
-    order.unshift(state % stopCount);
+  for (
+    let remainingSet = findBestSet(departures, stopCount);
+    remainingSet !== 0;
+    remainingSet ^= 1 << order[0]
+  ) {
+    const minutes = problem.walkMinutes.map(
+      (row, index) =>
+        departures[remainingSet * stopCount + index] + (order.length > 0 ? row[order[0]] : 0),
+    );
+    order.unshift(minutes.indexOf(Math.min(...minutes)));
   }
   return order;
 }

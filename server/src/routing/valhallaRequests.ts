@@ -8,12 +8,15 @@ import { WALKING_SPEED_KMH } from './legEstimate';
 import type { LegMatrix, MatrixQuery, RouteQuery } from './routePlanner';
 import { convertToLeg, convertToRoute } from './valhallaTrip';
 
-type Location = { lat: number; lon: number; search_cutoff?: number };
+type Location = { lat: number; lon: number; radius: number; search_cutoff?: number };
 type LocateResult = { edges: { correlated_lat: number; correlated_lon: number }[] | null };
 type MatrixCell = { distance: number; time: number } | { distance: null; time: null };
 
 /** Valhalla's codes for: too long, no street nearby, no path. */
 const NO_ROUTE_ERROR_CODES: unknown[] = [154, 171, 442];
+
+/** A route may end on any street this close: the nearest can be a tunnel or a back yard. */
+const SNAP_RADIUS_METERS = 20;
 
 /** How much farther from a position than the nearest footpath a step-free route may end. */
 const STEP_FREE_SNAP_TOLERANCE_METERS = 30;
@@ -28,12 +31,16 @@ function createCosting(stepFree: boolean, maxMeters = 2 * MAX_ROUTE_METERS): Que
     walking_speed: WALKING_SPEED_KMH,
     max_distance: Math.ceil(maxMeters),
     use_ferry: 0,
+    // The defaults take long detours around the steps and alleys of an old town.
+    step_penalty: 5,
+    alley_factor: 1,
+    driveway_factor: 1.5,
   };
   return { costing: 'pedestrian', costing_options: { pedestrian } };
 }
 
 function convertToLocation({ lat, lng }: Position): Location {
-  return { lat, lon: lng };
+  return { lat, lon: lng, radius: SNAP_RADIUS_METERS };
 }
 
 /**
@@ -41,7 +48,7 @@ function convertToLocation({ lat, lng }: Position): Location {
  * `search_cutoff`: otherwise a step-free route to the top of a staircase would end at its foot.
  */
 async function locatePositions(actor: Actor, positions: Position[]): Promise<(Location | null)[]> {
-  const locations = positions.map(convertToLocation);
+  const locations = positions.map((position) => ({ ...convertToLocation(position), radius: 0 }));
   const results = (await actor.locate({ locations, ...createCosting(false) })) as LocateResult[];
   return results.map(({ edges }, index) => {
     if (!edges?.length) return null;
@@ -49,7 +56,7 @@ async function locatePositions(actor: Actor, positions: Position[]): Promise<(Lo
       calculateDistanceMeters(positions[index], { lat, lng }),
     );
     const cutoffMeters = Math.ceil(Math.max(...snapDistances)) + STEP_FREE_SNAP_TOLERANCE_METERS;
-    return { ...locations[index], search_cutoff: cutoffMeters };
+    return { ...convertToLocation(positions[index]), search_cutoff: cutoffMeters };
   });
 }
 

@@ -56,7 +56,7 @@ test('stays within 5 km', async () => {
 });
 
 test.each([
-  ['that is closed all week', [600, 200], { opening_hours: 'off' }],
+  ['that is closed all year', [600, 200], { opening_hours: 'off' }],
   ['that is unlisted', [600, 200], { is_listed: false }],
   ['that no street reaches', [600, -600], {}],
 ])('leaves out a famous sight %s', async (_description, offset, overrides) => {

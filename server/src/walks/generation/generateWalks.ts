@@ -1,3 +1,5 @@
+import { addMonths } from 'date-fns/addMonths';
+
 import type { PlaceCategory } from '@contract/places';
 
 import { MIN_GENERATED_STOP_COUNT, selectStops } from './stopSelection';
@@ -42,7 +44,14 @@ async function listCities(database: Database, cityId?: string): Promise<CityRow[
     .execute();
 }
 
-/** Returns the city's most prominent places for `theme`, except those closed all this week. */
+/** A walk outlasts the season, so a place that closes for the winter can still be a stop. */
+function isClosedAllYear(place: PlaceRow): boolean {
+  return [0, 3, 6, 9].every(
+    (monthCount) => resolveSchedule(place, addMonths(new Date(), monthCount)).hours?.length === 0,
+  );
+}
+
+/** Returns the city's most prominent places for `theme`, best first. */
 async function findCandidates(
   database: Database,
   cityId: string,
@@ -59,8 +68,7 @@ async function findCandidates(
     .orderBy('id')
     .limit(CANDIDATE_COUNT);
   if (theme.placeTypes) query = query.where('place_type', 'in', theme.placeTypes);
-  const now = new Date();
-  return (await query.execute()).filter((place) => resolveSchedule(place, now).hours?.length !== 0);
+  return (await query.execute()).filter((place) => !isClosedAllYear(place));
 }
 
 async function generateCityWalks(
