@@ -48,8 +48,13 @@ const SECTIONS = [
   {
     kind: 'practical',
     title: 'Good to know',
-    paragraphs: ['The currency is the euro.', 'Beware of pickpockets.', 'The metro has two lines.'],
+    paragraphs: [
+      'The currency is the euro.',
+      'Beware of pickpockets.',
+      'Give up your seat on a bus or train.',
+    ],
   },
+  { kind: 'practical', title: 'Getting around', paragraphs: ['The metro has two lines.'] },
 ];
 
 /** Inserts a two-hour event in Rome, at the place `trevi`. */

@@ -43,7 +43,7 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/(دوره|دورات) (ال)?مياه/g, 'restroom'],
 ];
 
-function replacePhrases(tokens: Token[]): Token[] {
+export function replacePhrases(tokens: Token[]): Token[] {
   let text = tokens.map(([word]) => word).join(' ');
   for (const [phrase, keyword] of PHRASE_REPLACEMENTS) text = text.replace(phrase, keyword);
   return tokenizeText(text);
