@@ -7,13 +7,13 @@ import type { Place } from '@contract/places';
 import type { Walk } from '@contract/walks';
 
 import { readStoryRights } from './freeStoryRepository';
-import { readPlannedWalk } from './plannedWalkRepository';
+import { readLocalizedPlan } from './localizedPlan';
 import { readCachedRecord } from './recordCache';
 import { SAVED_RECORD_JOIN } from './savedRecordJoin';
 import type { SqlExecutor } from './sqlConnection';
 import { readWalkProgress } from './walkProgressRepository';
 
-export type DownloadManifest = {
+type DownloadManifest = {
   /** In download order. Stories come last, because they are the slowest and the first to be rate-limited. */
   requiredItems: DownloadItem[];
   /** Pinned but never requested, so that a story that the user unlocks and opens later is kept. */
@@ -26,7 +26,7 @@ type PlaceFields = Pick<Place, (typeof PLACE_FIELDS)[number]>;
 
 /** Reads a planned walk, or the cached copy of a published one. */
 export async function readStoredWalk(executor: SqlExecutor, id: string): Promise<Walk | undefined> {
-  if (isPlannedWalkId(id)) return (await readPlannedWalk(executor, id))?.walk;
+  if (isPlannedWalkId(id)) return (await readLocalizedPlan(executor, id))?.walk;
   const record = await readCachedRecord<Walk>(executor, {
     kind: 'walk',
     id,

@@ -1,9 +1,13 @@
+import { formatShortDate } from '@/domain/dates';
 import type { DownloadTarget, StoredDownload } from '@/domain/downloads';
+import { createTimeline } from '@/domain/planTimeline';
+import { joinDetails } from '@/i18n/bidirectionalText';
 import type { SearchCategory } from '@contract/search';
 
 import { readCollection } from './collectionRepository';
 import { countPinnedBytes, listMissingItems } from './downloadItemRepository';
 import { readDownloadManifest, readStoredWalk } from './downloadManifest';
+import { readPlannedWalk } from './plannedWalkRepository';
 import type { SqlExecutor } from './sqlConnection';
 
 /** What a list row shows of a downloaded walk or collection. */
@@ -60,20 +64,23 @@ export async function readDownload(
   };
 }
 
-async function readSummary(
+async function readWalkSummary(executor: SqlExecutor, id: string): Promise<DownloadSummary | null> {
+  const walk = await readStoredWalk(executor, id);
+  if (!walk) return null;
+  // All plans for one city have the same title.
+  const plan = await readPlannedWalk(executor, id);
+  const title = joinDetails([walk.title, plan && formatShortDate(createTimeline(plan).start)]);
+  return { kind: 'walk', id, title, photo: walk.cardPhotos[0], category: 'walk' };
+}
+
+async function readCollectionSummary(
   executor: SqlExecutor,
-  target: DownloadTarget,
+  id: string,
 ): Promise<DownloadSummary | null> {
-  if (target.kind === 'walk') {
-    const walk = await readStoredWalk(executor, target.id);
-    return walk
-      ? { ...target, title: walk.title, photo: walk.cardPhotos[0], category: 'walk' }
-      : null;
-  }
-  const collection = await readCollection(executor, target.id);
+  const collection = await readCollection(executor, id);
   if (!collection) return null;
-  const { name, coverPhoto, coverCategory } = collection;
-  return { ...target, title: name, photo: coverPhoto, category: coverCategory ?? 'landmark' };
+  const { name: title, coverPhoto: photo, coverCategory } = collection;
+  return { kind: 'collection', id, title, photo, category: coverCategory ?? 'landmark' };
 }
 
 /** Returns the newest first. */
@@ -81,6 +88,10 @@ export async function listDownloads(executor: SqlExecutor): Promise<DownloadSumm
   const targets = await executor.getRows<DownloadTarget>(
     'SELECT id, kind FROM downloads ORDER BY rowid DESC',
   );
-  const summaries = await Promise.all(targets.map((target) => readSummary(executor, target)));
+  const summaries = await Promise.all(
+    targets.map(({ kind, id }) =>
+      kind === 'walk' ? readWalkSummary(executor, id) : readCollectionSummary(executor, id),
+    ),
+  );
   return summaries.filter((summary) => summary !== null);
 }

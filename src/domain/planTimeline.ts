@@ -5,7 +5,7 @@ import type { Place } from '@contract/places';
 import type { PlannedVisit } from '@contract/walks';
 import { convertToZonedDate } from '@contract/zonedDate';
 
-import { formatClockTime } from './dates';
+import { formatClockTime, formatLongDate, formatWeekday } from './dates';
 import type { PlannedWalk } from './plannedWalk';
 
 /** The getters of both dates are in the city's time zone. */
@@ -15,7 +15,7 @@ type TimeSpan = { start: Date; end: Date };
 export type TimelineStop = PlannedVisit & TimeSpan & { place: Place };
 
 /** `start` precedes the first arrival by the walk from the start point, if there is one. */
-export type Timeline = TimeSpan & { stops: TimelineStop[] };
+type Timeline = TimeSpan & { stops: TimelineStop[] };
 
 export function createTimeline({ walk, visits }: PlannedWalk): Timeline {
   const stops = visits.map((visit, stopIndex) => {
@@ -32,6 +32,11 @@ export function createTimeline({ walk, visits }: PlannedWalk): Timeline {
     start: addMinutes(stops[0].start, -stops[0].walkMinutes),
     end: stops[stops.length - 1].end,
   };
+}
+
+/** `Thursday 14 January 2027` */
+export function formatPlanDate({ start }: Timeline): string {
+  return `${formatWeekday(start.getDay())} ${formatLongDate(start)}`;
 }
 
 /** `09:00–10:30` */

@@ -3,9 +3,8 @@ import { formatMessage } from '@/i18n/formatMessage';
 import type { Position } from '@contract/common';
 import type { PlaceSummary } from '@contract/places';
 
-import { formatLongDate, formatWeekday } from './dates';
 import type { PlannedWalk } from './plannedWalk';
-import { createTimeline, formatTimeSpan } from './planTimeline';
+import { createTimeline, formatPlanDate, formatTimeSpan } from './planTimeline';
 
 /** Keeps the text far below the 1 MB that Android allows an intent. */
 export const MAX_SHARED_PLACE_COUNT = 200;
@@ -30,8 +29,8 @@ export function createCollectionText(name: string, places: PlaceSummary[]): stri
 
 /** Lists the visits with their times on the city's clock and a map link each. */
 export function createPlanText(plan: PlannedWalk): string {
-  const { start, stops } = createTimeline(plan);
-  const entries = stops.map((stop) => {
+  const timeline = createTimeline(plan);
+  const entries = timeline.stops.map((stop) => {
     const details = [
       formatTimeSpan(stop),
       stop.place.name,
@@ -39,6 +38,6 @@ export function createPlanText(plan: PlannedWalk): string {
     ];
     return `${joinDetails(details)}\n${createMapUrl(stop.place)}`;
   });
-  const heading = `${plan.walk.title}\n${formatWeekday(start.getDay())} ${formatLongDate(start)}`;
+  const heading = `${plan.walk.title}\n${formatPlanDate(timeline)}`;
   return [heading, ...entries].join('\n\n');
 }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { PillButton } from '@/design-system/PillButton';
 import { RoundButton } from '@/design-system/RoundButton';
 import { Typography } from '@/design-system/Typography';
 import { describeDownload, type Download, type DownloadProgress } from '@/domain/downloads';
+import { LOCAL_QUERY_KEY } from '@/hooks/localData';
 import { formatMessage } from '@/i18n/formatMessage';
 import { endDownloadRun, useDownloadStore } from '@/store/downloadStore';
 
@@ -50,6 +52,13 @@ export function DownloadStatusCard({
 }: DownloadStatusCardProps): ReactNode {
   const { status } = download;
   const error = useDownloadStore((runs) => runs[downloadId]?.error);
+  const queryClient = useQueryClient();
+
+  async function pauseDownload(): Promise<void> {
+    await queryClient.invalidateQueries({ queryKey: LOCAL_QUERY_KEY });
+    endDownloadRun(downloadId);
+  }
+
   return (
     <View className="my-1 rounded-card bg-card py-1 pe-1 ps-4">
       <View className="flex-row items-center">
@@ -65,7 +74,7 @@ export function DownloadStatusCard({
             variant="plain"
             icon="pause"
             accessibilityLabel={formatMessage('download.pause')}
-            onPress={() => endDownloadRun(downloadId)}
+            onPress={pauseDownload}
           />
         ) : (
           <RemoveDownloadButton downloadId={downloadId} title={title} />

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { deletePlannedWalk, listPlannedWalks } from '@/database/plannedWalkRepository';
+import { listLocalizedPlans } from '@/database/localizedPlan';
+import { deletePlannedWalk } from '@/database/plannedWalkRepository';
 import { ConfirmDialog } from '@/design-system/ConfirmDialog';
 import { FlatRow } from '@/design-system/FlatRow';
 import { RoundButton } from '@/design-system/RoundButton';
@@ -65,7 +66,7 @@ function PlannedWalkRow({ plan }: PlannedWalkRowProps): ReactNode {
 
 /** Renders nothing while there are no planned walks. */
 export function PlannedWalksSection(): ReactNode {
-  const { data: plans = [] } = useLocalQuery(['plannedWalks'], listPlannedWalks);
+  const { data: plans = [] } = useLocalQuery(['plannedWalks'], listLocalizedPlans);
   if (plans.length === 0) return null;
   return (
     <Section title={formatMessage('plan.list.title')}>

@@ -3,10 +3,10 @@ import { defineMessages } from '../messageTypes';
 export const downloadMessages = defineMessages({
   en: {
     section: 'Downloads',
-    start: 'Download',
+    start: 'Download for offline use',
     contents: {
-      walk: 'Route, photos and your unlocked stories, for use offline',
-      collection: 'Photos and your unlocked stories, for use offline',
+      walk: 'Route, photos and your unlocked stories',
+      collection: 'Details, photos and your unlocked stories',
     },
     statuses: {
       running: 'Downloading…',
@@ -32,10 +32,10 @@ export const downloadMessages = defineMessages({
   },
   ar: {
     section: 'التنزيلات',
-    start: 'تنزيل',
+    start: 'تنزيل للاستخدام دون اتصال',
     contents: {
-      walk: 'المسار والصور وحكاياتك المتاحة، لتبقى معك دون اتصال',
-      collection: 'الصور وحكاياتك المتاحة، لتبقى معك دون اتصال',
+      walk: 'المسار والصور والحكايات المتاحة لك',
+      collection: 'التفاصيل والصور والحكايات المتاحة لك',
     },
     statuses: {
       running: 'جارٍ التنزيل…',
@@ -60,7 +60,7 @@ export const downloadMessages = defineMessages({
     remove: 'إزالة تنزيل %{title}',
     removeTitle: 'هل تريد إزالة هذا التنزيل؟',
     removeMessage: 'ستحتاج إلى اتصال لتنزيله من جديد.',
-    completed: 'أصبحت «%{title}» متاحة دون اتصال.',
+    completed: 'اكتمل تنزيل «%{title}».',
     interrupted: 'لم يكتمل تنزيل «%{title}».',
   },
 });

@@ -3,6 +3,7 @@ import { defineMessages } from '../messageTypes';
 export const planMessages = defineMessages({
   en: {
     title: 'Plan a day',
+    walkTitle: 'A day in %{city}',
     places: {
       title: 'What would you like to see?',
       hint: 'Rawi finds the order that fits the opening hours.',
@@ -37,7 +38,7 @@ export const planMessages = defineMessages({
     timeline: {
       title: 'Timeline',
       setOff: 'Set off',
-      end: 'End of the day',
+      end: 'All done',
       walk: 'Walk %{duration}',
       wait: 'Wait %{duration}, opens %{time}',
     },
@@ -71,6 +72,7 @@ export const planMessages = defineMessages({
   },
   ar: {
     title: 'خطّط ليومك',
+    walkTitle: 'يوم في %{city}',
     places: {
       title: 'ماذا تودّ أن تزور؟',
       hint: 'يرتّب راوي الأماكن بما يناسب مواعيدها.',
@@ -105,7 +107,7 @@ export const planMessages = defineMessages({
     timeline: {
       title: 'برنامج اليوم',
       setOff: 'الانطلاق',
-      end: 'نهاية اليوم',
+      end: 'نهاية الجولة',
       walk: '%{duration} سيرًا',
       wait: 'يفتح %{time}، والانتظار %{duration}',
     },
