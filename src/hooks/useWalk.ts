@@ -1,6 +1,6 @@
 import { type RecordResult, useRecord } from '@/api/recordQueries';
 import { WALK_SOURCE } from '@/api/recordSources';
-import { readPlannedWalk } from '@/database/plannedWalkRepository';
+import { readLocalizedPlan } from '@/database/localizedPlan';
 import { isPlannedWalkId, type PlannedWalk } from '@/domain/plannedWalk';
 import type { Walk } from '@contract/walks';
 
@@ -16,7 +16,7 @@ export function useWalk(walkId: string, { canRequest = true } = {}): WalkResult 
   const isPlanned = isPlannedWalkId(walkId);
   const record = useRecord(WALK_SOURCE, walkId, { canRequest: canRequest && !isPlanned });
   const planQuery = useLocalQuery(['plannedWalk', walkId], (database) =>
-    readPlannedWalk(database, walkId),
+    readLocalizedPlan(database, walkId),
   );
   if (!isPlanned) return record;
   return {
