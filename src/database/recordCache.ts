@@ -40,7 +40,8 @@ async function evictOldestRecords(transaction: SqlExecutor): Promise<void> {
   );
 }
 
-export async function writeCachedRecord(
+/** Evicts nothing, and so takes constant time. For a record that a download has pinned. */
+export async function replaceRecord(
   transaction: SqlExecutor,
   key: RecordKey,
   value: unknown,
@@ -49,5 +50,13 @@ export async function writeCachedRecord(
     'REPLACE INTO cached_records (kind, id, language, stored_at, json) VALUES (?, ?, ?, ?, ?)',
     [key.kind, key.id, key.language, new Date().toISOString(), JSON.stringify(value)],
   );
+}
+
+export async function writeCachedRecord(
+  transaction: SqlExecutor,
+  key: RecordKey,
+  value: unknown,
+): Promise<void> {
+  await replaceRecord(transaction, key, value);
   await evictOldestRecords(transaction);
 }
