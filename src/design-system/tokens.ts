@@ -12,6 +12,7 @@ export const COLORS = {
   selected: '#3B2A7A',
   primary: '#FFFFFF',
   secondary: '#A9AFC7',
+  disabled: '#7A81A3',
   open: '#7EE2A0',
   danger: '#FF9C94',
   walk: '#5EE0C1',
