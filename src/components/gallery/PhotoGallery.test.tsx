@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, pressControl, renderApp } from '../../../dev/testing/app/renderApp';
+import { advanceTime, renderApp } from '../../../dev/testing/app/renderApp';
 
 async function dragPhoto(translationX) {
   act(() => fireGestureHandler(getByGestureTestId('photo-drag'), [{ translationX, velocityX: 0 }]));
@@ -37,7 +37,8 @@ test('a screen reader steps through the photos', async () => {
 test('a tap opens the current photo full screen with its credit', async () => {
   await renderApp('/place/colosseum');
   await dragPhoto(-600);
-  await pressControl('Open photos full screen');
+  act(() => fireGestureHandler(getByGestureTestId('photo-tap')));
+  await advanceTime();
   expect(screen.getByText('Author of colosseum-dusk')).toBeOnTheScreen();
 });
 

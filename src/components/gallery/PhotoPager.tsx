@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -71,10 +71,22 @@ export function PhotoPager({
       scrollIndex.set(withTiming(targetIndex));
       scheduleOnRN(onIndexChange, targetIndex);
     });
+  const tap = Gesture.Tap()
+    .withTestId('photo-tap')
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(() => scheduleOnRN(onPress));
 
   return (
-    <GestureDetector gesture={drag}>
-      <View collapsable={false} className="flex-1 overflow-hidden">
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <View
+        accessible
+        accessibilityRole="button"
+        accessibilityLabel={formatMessage('gallery.open')}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onPress}
+        collapsable={false}
+        className="flex-1 overflow-hidden"
+      >
         {urls.map(
           (url, pageIndex) =>
             Math.abs(pageIndex - index) <= 1 && (
@@ -88,12 +100,6 @@ export function PhotoPager({
               </Page>
             ),
         )}
-        <Pressable
-          accessibilityRole="button"
-          accessibilityLabel={formatMessage('gallery.open')}
-          className="flex-1 active:bg-background/20"
-          onPress={onPress}
-        />
       </View>
     </GestureDetector>
   );
