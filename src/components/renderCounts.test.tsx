@@ -14,16 +14,16 @@ async function listTextsRenderedBy(action) {
   Typography.mockClear();
   act(action);
   await advanceTime(500);
-  return [...new Set(Typography.mock.calls.map(([{ children }]) => children))];
+  return [...new Set(Typography.mock.calls.map(([{ children }]) => children))].sort();
 }
 
 test('a paragraph change re-renders only the transcript and the story bar', async () => {
   const { speech } = await renderApp('/place/colosseum', { isPremium: true });
   await pressControl('Play story');
   expect(await listTextsRenderedBy(speech.finishUtterance)).toEqual([
+    'Colosseum',
     'Colosseum story, part 1.',
     'Colosseum story, part 2.',
-    'Colosseum',
     'Paragraph 2 of 3',
   ]);
 });
