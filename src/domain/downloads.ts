@@ -18,7 +18,7 @@ export type StoredDownload = DownloadProgress & {
 };
 
 /** A download becomes `outdated` through a purchase, a change of language or a new place. */
-export type DownloadStatus = 'running' | 'paused' | 'outdated' | 'complete';
+type DownloadStatus = 'running' | 'paused' | 'outdated' | 'complete';
 
 export type Download = StoredDownload & { status: DownloadStatus };
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { FlatRow } from '@/design-system/FlatRow';
 import type { DownloadTarget } from '@/domain/downloads';
@@ -14,6 +15,8 @@ type DownloadRowProps = DownloadTarget & { title: string };
 export function DownloadRow({ title, ...target }: DownloadRowProps): ReactNode {
   const download = useDownload(target);
   const startDownload = useStartDownload(target, title);
+  // The spacer has the height of the row, so that the page does not shift once the state is read.
+  if (download === undefined) return <View className="h-[59px]" />;
   if (download) {
     return (
       <DownloadStatusCard

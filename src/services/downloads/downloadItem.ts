@@ -4,7 +4,7 @@ import { PLACE_SOURCE, STORY_SOURCE, WALK_SOURCE } from '@/api/recordSources';
 import { isNotFoundError } from '@/api/requestError';
 import { writeDownloadedPhoto } from '@/database/downloadedPhotoRepository';
 import { isItemPinned, markItemUnavailable } from '@/database/downloadItemRepository';
-import { writeCachedRecord } from '@/database/recordCache';
+import { replaceRecord } from '@/database/recordCache';
 import type { SqlExecutor } from '@/database/sqlConnection';
 import type { DownloadItem } from '@/domain/downloads';
 import { getLanguage } from '@/i18n/formatMessage';
@@ -36,7 +36,7 @@ async function fetchItem(
     }
     const key = { kind, id, language: getLanguage() };
     const value = await RECORD_SOURCES[kind].fetchValue(guideApi, id);
-    return (transaction) => writeCachedRecord(transaction, key, value);
+    return (transaction) => replaceRecord(transaction, key, value);
   } catch (error) {
     if (!isNotFoundError(error)) throw error;
     return (transaction) => markItemUnavailable(transaction, downloadId, item);
