@@ -11,6 +11,7 @@ const environmentSchema = z.object({
     .string('must be set, for example to postgres://localhost/rawi')
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').optional(),
   DATA_DIRECTORY: z
     .string()
     .default('.data')

@@ -8,6 +8,8 @@ const UNAVAILABLE_MESSAGE_PATTERN =
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  // A Unix socket fails with ENOENT, a code that a missing file also has.
+  if ('syscall' in error && error.syscall === 'connect') return true;
   return 'code' in error
     ? UNAVAILABLE_CODE_PATTERN.test(String(error.code))
     : UNAVAILABLE_MESSAGE_PATTERN.test(error.message);

@@ -1,18 +1,24 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { Pool, type PoolConfig } from 'pg';
 
+import { enforceCheckoutTimeout } from './checkoutTimeout';
 import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;
 
+type DatabaseOptions = PoolConfig & { checkoutTimeoutMs?: number };
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** A broken connection rejects its own queries and leaves the pool; unhandled, its event would end the process. */
 function ignoreConnectionError(): void {}
 
-export function createDatabase(databaseUrl: string, poolConfig: PoolConfig = {}): Database {
+export function createDatabase(
+  databaseUrl: string,
+  { checkoutTimeoutMs, ...poolConfig }: DatabaseOptions = {},
+): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -22,6 +28,7 @@ export function createDatabase(databaseUrl: string, poolConfig: PoolConfig = {})
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  if (checkoutTimeoutMs) enforceCheckoutTimeout(pool, checkoutTimeoutMs);
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
   });
@@ -30,9 +37,9 @@ export function createDatabase(databaseUrl: string, poolConfig: PoolConfig = {})
 /** Creates a pool and checks it, so that a wrong address fails at startup with one clear line. */
 export async function connectDatabase(
   databaseUrl: string,
-  poolConfig?: PoolConfig,
+  options?: DatabaseOptions,
 ): Promise<Database> {
-  const database = createDatabase(databaseUrl, poolConfig);
+  const database = createDatabase(databaseUrl, options);
   try {
     await sql`select 1`.execute(database);
     return database;

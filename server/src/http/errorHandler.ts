@@ -40,7 +40,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const { status, code, message, retryAfterSeconds } = convertToHttpError(error);
     if (status >= 500) {
-      logger.error({ route: request.route?.path, status, error: summarizeError(error) }, code);
+      const route = request.route?.path;
+      logger.error({ route, status, code, error: summarizeError(error) }, message);
     }
     if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
     response.status(status).json({ error: { code, message } });

@@ -13,7 +13,7 @@ import { summarizeError } from '../logging';
 const MAX_TRACKED_KEY_COUNT = 50_000;
 
 /** A process writes a key's count to the database after this fraction of the limit. */
-const BATCH_FRACTION = 0.05;
+export const BATCH_FRACTION = 0.05;
 
 type Counter = { totalCount: number; unsavedCount: number; expiresAtMs: number };
 
