@@ -74,7 +74,7 @@ export function visitNodes(
   });
 
   visitElements(block, GROUP_FIELDS.denseNodes, (reader) => {
-    const { ids, lats, lngs, tagIndexes } = reader.readMessage(readDenseNodesField, {});
+    const { ids, lats, lngs, tagIndexes } = reader.readMessage<DenseNodes>(readDenseNodesField, {});
     if (!ids || !lats || !lngs) return;
     let id = 0;
     let lat = 0;
