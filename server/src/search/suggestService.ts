@@ -58,7 +58,7 @@ async function findPlacesInMentionedCity(
   return mention?.otherWords.length ? (await findMatchesInCity(database, mention)).places : [];
 }
 
-/** Suggests cities, then local places followed by prominent places elsewhere. */
+/** Suggests cities, then local places followed by sights elsewhere. */
 export async function findSuggestions(
   database: Database,
   query: SuggestQuery,

@@ -65,8 +65,9 @@ function selectCities({ phrase, cityNameCorrections }: SearchText): RawBuilder<u
 }
 
 /**
- * A world scope is read only if the scopes before it leave the list unfilled. `materialized` keeps
- * each scope a lookup in the text index: given a limit or a join, the planner would scan the table.
+ * Local matches are followed by the first world scope alone. With none, each world scope is read
+ * until the list is full. `materialized` keeps each scope a lookup in the text index: given a limit
+ * or a join, the planner would scan the table.
  */
 function selectPlaces(text: SearchText, { cityIds, worldScopes }: Scopes): RawBuilder<unknown> {
   const limit = sql.lit(MAX_PLACE_COUNT);
@@ -76,11 +77,12 @@ function selectPlaces(text: SearchText, { cityIds, worldScopes }: Scopes): RawBu
       from search_places where ${matchesText(text)}
     ) select * from matches`;
   return sql`
+    with local_matches as (
+      select id, relevance from ${selectScopes(text, cityIds)}, lateral (${matches}) matches
+      order by relevance desc, id desc limit ${limit}
+    )
     select * from (
-      (
-        select id, relevance from ${selectScopes(text, cityIds)}, lateral (${matches}) matches
-        order by relevance desc, id desc limit ${limit}
-      ) union all
+      select * from local_matches union all
       select id, relevance from ${selectScopes(removeTags(text), worldScopes)}, lateral (
         select * from (
           ${matches} where city_id <> all(${cityIds})
@@ -88,6 +90,7 @@ function selectPlaces(text: SearchText, { cityIds, worldScopes }: Scopes): RawBu
         ) candidates
         order by relevance desc, id desc limit ${limit}
       ) matches
+      where scope_number = 1 or not exists (select from local_matches)
       limit ${limit}
     ) best, lateral (
       select city_id, category, lat, lng, local_name, name_en, name_ar, prominence,
