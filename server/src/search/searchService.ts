@@ -32,22 +32,31 @@ async function findRequestCity(
   return city;
 }
 
-async function createViewportArea(database: Database, box: BoundingBox): Promise<SearchArea> {
+async function createViewportArea(
+  database: Database,
+  box: BoundingBox,
+  sort: SearchQuery['sort'],
+): Promise<SearchArea> {
   const [, south, , north] = box;
   const isDense =
     north - south >= MIN_DENSE_VIEWPORT_DEGREES &&
     (await estimatePlaceCount(database, box)) >= MIN_DENSE_VIEWPORT_PLACE_COUNT;
+  if (isDense && sort === 'distance') {
+    throw createInvalidInputError(
+      `sort: distance requires a bbox of fewer than ${MIN_DENSE_VIEWPORT_PLACE_COUNT} places`,
+    );
+  }
   return { kind: 'viewport', box, isDense };
 }
 
 /** `bbox` takes precedence over `cityId`, and `cityId` over `position`. */
 async function resolveArea(
   database: Database,
-  { bbox, cityId }: SearchQuery,
+  { bbox, cityId, sort }: SearchQuery,
   position?: Position,
 ): Promise<{ area: SearchArea; city?: CitySummaryRow }> {
   const city = await findRequestCity(database, cityId, position);
-  if (bbox) return { city, area: await createViewportArea(database, bbox) };
+  if (bbox) return { city, area: await createViewportArea(database, bbox, sort) };
   if (cityId) return { city, area: { kind: 'city', cityId } };
   if (position) return { city, area: { kind: 'nearby', position, cityId: city?.id } };
   return { area: { kind: 'world' } };

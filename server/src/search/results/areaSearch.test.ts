@@ -94,6 +94,17 @@ describe('near a position', () => {
 });
 
 describe('a viewport', () => {
+  test('rejects sort=distance when it holds too many places', async () => {
+    await insertCity(database, { place_count: 20_000 });
+
+    const { body } = await client
+      .get('/places/search')
+      .query({ ...CENTER, bbox: '0,30,20,50', sort: 'distance' })
+      .expect(400);
+
+    expect(body.error.message).toBe('sort: distance requires a bbox of fewer than 20000 places');
+  });
+
   test('holds only the places inside it', async () => {
     await insertPlace(database, { id: 'inside' });
     await insertPlace(database, { lng: 12.7 });

@@ -38,6 +38,7 @@ function listFilters({ category, amenities }: SearchPlan): Condition[] {
   const mask = getAmenityMask(amenities);
   return [
     category ? sql`category = any(${categories})` : sql`true`,
+    // `>=` equals `=` here, but the planner expects it to keep enough rows for an ordered index scan.
     mask ? sql`(amenity_mask & ${mask}) >= ${mask}` : sql`true`,
   ];
 }
@@ -93,8 +94,9 @@ function rankAround(origin: Position, plan: SearchPlan, page: PageRequest): Rank
 function rankByProminence(plan: SearchPlan, page: PageRequest): Ranking {
   const { area } = plan;
   const conditions = [...listFilters(plan), isInArea(area, LOCATION)];
-  if (area.kind !== 'viewport' || area.isDense)
+  if (area.kind !== 'viewport' || area.isDense) {
     return selectBest(sql`prominence`, conditions, page);
+  }
   // The cast keeps the planner on the spatial indexes and off the worldwide prominence index.
   const rankings = SPATIAL_TIERS.map(({ condition }) =>
     selectBest(sql`prominence::float8`, [condition, ...conditions], page),
