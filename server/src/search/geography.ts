@@ -39,7 +39,7 @@ export function getBoxAround({ lat, lng }: Position, radiusMeters: number): Boun
 }
 
 /** Returns PostgreSQL `box` literals: two where `box` crosses the antimeridian. */
-export function formatBoxes([west, south, east, north]: BoundingBox): string[] {
+function formatBoxes([west, south, east, north]: BoundingBox): string[] {
   if (west <= east) return [`(${west},${south}),(${east},${north})`];
   return [`(${west},${south}),(180,${north})`, `(-180,${south}),(${east},${north})`];
 }

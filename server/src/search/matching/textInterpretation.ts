@@ -9,7 +9,7 @@ import type { Database } from '../../database/database';
 
 const MAX_SEARCHED_CITY_COUNT = 100;
 
-export type Interpretation = {
+type Interpretation = {
   area: SearchArea;
   textSearch?: TextSearch;
   /** The city that the text names. It replaces the area of the request. */

@@ -1,6 +1,6 @@
 import type { ItemKind, SearchResult } from './searchResults';
 
-export type ResultsByKind = Record<ItemKind, SearchResult[]>;
+type ResultsByKind = Record<ItemKind, SearchResult[]>;
 
 /** The repeating order of kinds in a list by relevance. */
 const KIND_PATTERN: ItemKind[] = [

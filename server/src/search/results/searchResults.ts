@@ -8,7 +8,7 @@ import { loadGalleries } from '../../photos/galleries';
 export type ItemKind = SearchItem['kind'];
 
 /** The results of one kind are in descending order of this key. */
-export type SortKey = [score: number, id: string];
+type SortKey = [score: number, id: string];
 
 export type PageRequest = { after?: SortKey; limit: number };
 
