@@ -45,7 +45,7 @@ test('a language that cannot be stored causes no reload', async () => {
 
 test('the chosen units apply to distances', async () => {
   const services = await renderApp('/settings', { position: PANTHEON });
-  await pressControl('Distances, Kilometres');
+  await pressControl('Units, Kilometres');
   await pressControl('Miles', 'radio');
   await relaunchApp(services, '/place/colosseum');
   expect(screen.getByText(/^Landmark · [\d.]+ mi$/)).toBeOnTheScreen();

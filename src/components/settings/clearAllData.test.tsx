@@ -1,12 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { readIsPremium } from '@/database/entitlementRepository';
 import { readPreferences } from '@/database/preferenceRepository';
 import { addRecentSearch } from '@/database/searchHistoryRepository';
+import { FAVOURITES_ID } from '@/domain/collections';
 
-import { PANTHEON, ROME } from '../../../dev/fakes/app/fixedRecords';
+import { PANTHEON, ROME, ROME_WALK } from '../../../dev/fakes/app/fixedRecords';
 import { advanceTime, pressControl, renderApp } from '../../../dev/testing/app/renderApp';
+
+const KEPT_TABLES = ['collections', 'entitlement'];
 
 async function openScreen(url) {
   act(() => router.push(url));
@@ -50,7 +53,7 @@ test('only the collections and the entitlement keep a row', async () => {
   const { database } = await renderWithSavedPlace();
   await addRecentSearch(database, 'pizza');
   await clearData();
-  expect(await listNonEmptyTables(database)).toEqual(['collections', 'entitlement']);
+  expect(await listNonEmptyTables(database)).toEqual(KEPT_TABLES);
 });
 
 test('Saved shows an empty Favourites', async () => {
@@ -126,7 +129,36 @@ test('the response to a request in flight is not stored', async () => {
   await openScreen('/place/colosseum');
   await clearData();
   await advanceTime(10_000);
-  expect(await listNonEmptyTables(database)).toEqual(['collections', 'entitlement']);
+  expect(await listNonEmptyTables(database)).toEqual(KEPT_TABLES);
+});
+
+test('a running download stores nothing afterward', async () => {
+  const { database, guideApi } = await renderWithSavedPlace();
+  await openScreen(`/collection/${FAVOURITES_ID}`);
+  guideApi.latencyMs = 10_000;
+  await pressControl(/^Download for offline use/);
+  await clearData();
+  await advanceTime(50_000);
+  expect(await listNonEmptyTables(database)).toEqual(KEPT_TABLES);
+});
+
+test('a question in flight stores nothing afterward', async () => {
+  const { database, guideApi } = await renderApp('/ask', {
+    preferences: { city: ROME, hasAiConsent: true },
+  });
+  guideApi.latencyMs = 10_000;
+  fireEvent.changeText(screen.getByLabelText('Ask the city'), 'Where is my hotel?');
+  await pressControl('Send');
+  await clearData();
+  await advanceTime(10_000);
+  expect(await listNonEmptyTables(database)).toEqual(KEPT_TABLES);
+});
+
+test('a walk in progress is not cached again', async () => {
+  const { database } = await renderApp(`/walk/${ROME_WALK.id}`);
+  await pressControl(/^Start/);
+  await clearData();
+  expect(await listNonEmptyTables(database)).toEqual(KEPT_TABLES);
 });
 
 test('a failed wipe is reported', async () => {

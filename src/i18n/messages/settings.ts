@@ -9,10 +9,10 @@ export const settingsMessages = defineMessages({
       reloadNotice: 'Rawi restarts to change language. Everything you saved stays.',
       restartHint: 'Close Rawi and open it again to finish changing the layout.',
     },
-    units: { title: 'Distances', km: 'Kilometres', mi: 'Miles' },
+    units: { title: 'Units', km: 'Kilometres', mi: 'Miles' },
     location: {
       title: 'Location',
-      change: "Change it in your phone's settings",
+      change: 'Change in phone settings',
       request: "Allow it to see what's near you",
       undetermined: 'Not set',
       precise: 'Allowed',
@@ -75,7 +75,7 @@ export const settingsMessages = defineMessages({
       reloadNotice: 'يُعاد تشغيل راوي لتغيير اللغة، ويبقى كل ما حفظته.',
       restartHint: 'أغلق راوي ثم افتحه من جديد ليكتمل تغيير اتجاه الواجهة.',
     },
-    units: { title: 'المسافات', km: 'كيلومترات', mi: 'أميال' },
+    units: { title: 'الوحدات', km: 'كيلومترات', mi: 'أميال' },
     location: {
       title: 'الموقع',
       change: 'غيّر الإذن من إعدادات هاتفك',
