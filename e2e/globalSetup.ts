@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
 import express from 'express';
@@ -24,19 +24,16 @@ declare module 'vitest' {
 /** Fixed, because the bundler inlines it into output that it caches. */
 const API_PORT = '4077';
 
-async function exportPreview(outputDirectory: string): Promise<void> {
-  await promisify(execFile)(
-    'npx',
-    ['expo', 'export', 'dev/browser', '--no-minify', '--output-dir', outputDirectory],
-    {
-      env: {
-        ...process.env,
-        ...EXPO_VARIABLES,
-        NODE_ENV: 'production',
-        EXPO_PUBLIC_API_PORT: API_PORT,
-      },
+async function exportPreview(): Promise<string> {
+  await promisify(execFile)('npx', ['expo', 'export', 'dev/browser'], {
+    env: {
+      ...process.env,
+      ...EXPO_VARIABLES,
+      NODE_ENV: 'production',
+      EXPO_PUBLIC_API_PORT: API_PORT,
     },
-  );
+  });
+  return resolve('dev/browser/dist');
 }
 
 async function servePreview(root: string): Promise<Server> {
@@ -49,10 +46,10 @@ async function servePreview(root: string): Promise<Server> {
 
 /** Starts the dev server on a scratch database, and serves an export of the browser preview. */
 export default async function startEnvironment(project: TestProject): Promise<() => Promise<void>> {
+  const previewDirectory = await exportPreview();
   const { databaseUrl, drop } = await createScratchDatabase();
   const dataDirectory = await mkdtemp(join(tmpdir(), 'rawi-e2e-'));
-  const previewDirectory = join(project.config.root, 'dev/browser/dist');
-  await Promise.all([loadSampleData(databaseUrl, dataDirectory), exportPreview(previewDirectory)]);
+  await loadSampleData(databaseUrl, dataDirectory);
 
   const api = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
     stdio: 'inherit',
@@ -60,6 +57,7 @@ export default async function startEnvironment(project: TestProject): Promise<()
       ...process.env,
       DATABASE_URL: databaseUrl,
       DATA_DIRECTORY: dataDirectory,
+      LISTEN_ADDRESS: '127.0.0.1',
       PORT: API_PORT,
       LLM_BASE_URL: '',
       LOG_LEVEL: 'warn',

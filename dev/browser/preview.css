@@ -15,7 +15,7 @@ textarea:focus {
 
 /* A phone mirrors these under a right-to-left layout; a browser does not. */
 html[dir='rtl'] :is([dir='auto'], [dir='ltr']) {
-  direction: rtl;
+  direction: rtl !important;
 }
 
 html[dir='rtl'] :is(.text-left, input, textarea) {
@@ -49,4 +49,9 @@ textarea {
 html[dir='rtl'] div:has(> input[role='switch']) {
   direction: ltr;
   transform: scaleX(-1);
+}
+
+html[dir='rtl'] [data-testid='chip'] > div > :first-child:not([dir]) {
+  padding: 4px 10px 4px 0;
+  margin-left: -8px;
 }
