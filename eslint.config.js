@@ -72,4 +72,22 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...boundaryZones] }],
     },
   },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(zod|@contract/(?!distance|limits|openState|protocol|zonedDate))',
+              allowTypeImports: true,
+              message: 'Import only types: a schema would put all of zod in the app bundle.',
+            },
+          ],
+        },
+      ],
+    },
+  },
 ]);

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
 import { idSchema, inputTextSchema, languageQuerySchema, positionSchema } from './common';
+import { MAX_ANSWER_LENGTH, MAX_HISTORY_MESSAGE_COUNT, MAX_QUESTION_LENGTH } from './limits';
 import { placeSummarySchema } from './places';
-
-export const MAX_QUESTION_LENGTH = 500;
-export const MAX_HISTORY_MESSAGE_COUNT = 6;
-export const MAX_ANSWER_LENGTH = 4000;
 
 const historyMessageSchema = z.object({
   role: z.enum(['user', 'assistant']),

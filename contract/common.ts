@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
-export const INSTALL_ID_HEADER = 'X-Install-Id';
-
-/** The client abandons every request after this long. */
-export const REQUEST_TIMEOUT_MS = 15_000;
+import { AMENITIES } from './protocol';
 
 export const languageSchema = z.enum(['en', 'ar']);
 export type Language = z.infer<typeof languageSchema>;
@@ -33,7 +30,7 @@ export const longitudeSchema = z.number().min(-180).max(180);
 export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export type Position = z.infer<typeof positionSchema>;
 
-export const amenitySchema = z.enum(['parking', 'restroom', 'stepFree']);
+export const amenitySchema = z.enum(AMENITIES);
 export type Amenity = z.infer<typeof amenitySchema>;
 
 export const sourceSchema = z.object({

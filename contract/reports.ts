@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, inputTextSchema, languageQuerySchema } from './common';
-
-export const MAX_REPORTED_TEXT_LENGTH = 10_000;
+import { MAX_REPORTED_TEXT_LENGTH } from './limits';
 
 export const reportSchema = z.object({
   kind: z.enum(['answer', 'explanation', 'story']),

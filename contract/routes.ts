@@ -2,11 +2,6 @@ import { z } from 'zod';
 
 import { positionSchema } from './common';
 
-/** The server refuses a route whose ends are farther apart than this in a straight line. */
-export const MAX_ROUTE_METERS = 25_000;
-
-export const POLYLINE_PRECISION = 6;
-
 export const routeRequestSchema = z.object({
   from: positionSchema,
   to: positionSchema,

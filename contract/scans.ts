@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, languageQuerySchema, positionSchema } from './common';
-
-export const MAX_SCAN_IMAGE_BYTES = 4 * 1024 * 1024;
+import { MAX_SCAN_IMAGE_BYTES } from './limits';
 
 export const scanRequestSchema = z.object({
   imageBase64: z

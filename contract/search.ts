@@ -9,11 +9,9 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from './common';
+import { MAX_QUERY_LENGTH, MAX_SEARCH_LIMIT } from './limits';
 import { placeCategorySchema, placeSummarySchema } from './places';
 import { searchItemSchema } from './searchItems';
-
-export const MAX_QUERY_LENGTH = 200;
-export const MAX_SEARCH_LIMIT = 200;
 
 const numberParameterSchema = z.string().trim().min(1).transform(Number);
 const listParameterSchema = z.string().transform((text) => text.split(',').filter(Boolean));

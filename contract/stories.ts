@@ -9,9 +9,6 @@ import {
   sourceSchema,
 } from './common';
 
-/** The server and the phone both refresh a story after this many days. */
-export const STORY_CACHE_DAYS = 30;
-
 export function createStoryId(placeId: string, language: Language): string {
   return `${placeId}-${language}`;
 }

@@ -1,27 +1,9 @@
 import { z } from 'zod';
 
-export const MAX_TELEMETRY_COUNT = 10_000;
+import { MAX_TELEMETRY_COUNT } from './limits';
+import { TELEMETRY_NAMES } from './protocol';
 
-/** A closed list, so that a batch cannot carry text, a position or an identifier. */
-export const telemetryNameSchema = z.enum([
-  'appOpened',
-  'searchSubmitted',
-  'placeOpened',
-  'placeSaved',
-  'storyPlayed',
-  'directionsOpened',
-  'walkStarted',
-  'walkFinished',
-  'dayPlanned',
-  'downloadCompleted',
-  'questionAsked',
-  'scanCompleted',
-  'paywallOpened',
-  'purchaseCompleted',
-  'renderError',
-  'uncaughtError',
-  'writeError',
-]);
+export const telemetryNameSchema = z.enum(TELEMETRY_NAMES);
 export type TelemetryName = z.infer<typeof telemetryNameSchema>;
 
 export const telemetryBatchSchema = z.object({

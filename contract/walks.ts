@@ -7,10 +7,8 @@ import {
   languageQuerySchema,
   positionSchema,
 } from './common';
+import { MAX_STOP_COUNT, MIN_STOP_COUNT } from './limits';
 import { placeSchema } from './places';
-
-export const MIN_STOP_COUNT = 2;
-export const MAX_STOP_COUNT = 15;
 
 export const walkSchema = z.object({
   kind: z.literal('walk'),

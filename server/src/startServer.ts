@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import pino from 'pino';
 
-import { REQUEST_TIMEOUT_MS } from '@contract/common';
+import { REQUEST_TIMEOUT_MS } from '@contract/limits';
 
 import { createApp } from './app';
 import type { ServerConfig } from './config';

@@ -1,16 +1,14 @@
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
-import type { ZodType } from 'zod';
 
-import { answerSchema } from '@contract/ask';
-import { citySchema } from '@contract/cities';
-import { INSTALL_ID_HEADER, type Language, REQUEST_TIMEOUT_MS } from '@contract/common';
-import { cityEventSchema } from '@contract/events';
-import { placeSchema } from '@contract/places';
-import { routeResponseSchema } from '@contract/routes';
-import { scanResultSchema } from '@contract/scans';
-import { searchResponseSchema, suggestResponseSchema } from '@contract/search';
-import { storySchema } from '@contract/stories';
-import { dayPlanSchema, walkSchema } from '@contract/walks';
+import type { Answer } from '@contract/ask';
+import type { Language } from '@contract/common';
+import { REQUEST_TIMEOUT_MS } from '@contract/limits';
+import { INSTALL_ID_HEADER } from '@contract/protocol';
+import type { Route } from '@contract/routes';
+import type { ScanResult } from '@contract/scans';
+import type { SearchResponse, SuggestResponse } from '@contract/search';
+import type { Story } from '@contract/stories';
+import type { DayPlan } from '@contract/walks';
 
 import type { GuideApi } from './guideApi';
 import { classifyStatus, RequestError } from './requestError';
@@ -32,24 +30,26 @@ export function createHttpGuideApi(apiUrl: string, getInstallId: () => Promise<s
     }
   }
 
-  /** A 200 that fails `schema`, such as a captive portal's page, counts as a network failure. */
-  async function fetchJson<Body>(schema: ZodType<Body>, config: AxiosRequestConfig): Promise<Body> {
-    const result = schema.safeParse((await sendRequest(config)).data);
-    if (!result.success) throw new RequestError('network', { cause: result.error });
-    return result.data;
+  /** A 200 without `expectedField`, such as a captive portal's page, counts as a network failure. */
+  async function fetchJson<Body>(
+    config: AxiosRequestConfig,
+    expectedField: keyof Body,
+  ): Promise<Body> {
+    const { data } = await sendRequest(config);
+    if (data?.[expectedField] === undefined) throw new RequestError('network');
+    return data;
   }
 
-  function fetchRecord<Body>(
-    schema: ZodType<Body>,
+  function fetchRecord<Body extends { id: string }>(
     path: string,
     id: string,
     lang: Language,
   ): Promise<Body> {
-    return fetchJson(schema, { url: `${path}/${encodeURIComponent(id)}`, params: { lang } });
+    return fetchJson<Body>({ url: `${path}/${encodeURIComponent(id)}`, params: { lang } }, 'id');
   }
 
-  function postJson<Body>(schema: ZodType<Body>, url: string, data: object): Promise<Body> {
-    return fetchJson(schema, { method: 'post', url, data });
+  function postJson<Body>(url: string, data: object, expectedField: keyof Body): Promise<Body> {
+    return fetchJson({ method: 'post', url, data }, expectedField);
   }
 
   async function postWithoutReply(url: string, data: object): Promise<void> {
@@ -64,19 +64,20 @@ export function createHttpGuideApi(apiUrl: string, getInstallId: () => Promise<s
         bbox: query.bbox?.join(','),
         amenities: query.amenities?.join(','),
       };
-      return fetchJson(searchResponseSchema, { url: '/places/search', params, signal });
+      return fetchJson<SearchResponse>({ url: '/places/search', params, signal }, 'items');
     },
     getSuggestions: (params) =>
-      fetchJson(suggestResponseSchema, { url: '/places/suggest', params }),
-    getPlace: (id, language) => fetchRecord(placeSchema, '/places', id, language),
-    getCity: (id, language) => fetchRecord(citySchema, '/cities', id, language),
-    getWalk: (id, language) => fetchRecord(walkSchema, '/walks', id, language),
-    getEvent: (id, language) => fetchRecord(cityEventSchema, '/events', id, language),
-    getStory: (request) => postJson(storySchema, '/story', request),
-    getRoute: async (request) => (await postJson(routeResponseSchema, '/route', request)).route,
-    planDay: (request) => postJson(dayPlanSchema, '/walks/plan', request),
-    askQuestion: (request) => postJson(answerSchema, '/ask', request),
-    scanImage: (request) => postJson(scanResultSchema, '/scan', request),
+      fetchJson<SuggestResponse>({ url: '/places/suggest', params }, 'cities'),
+    getPlace: (id, language) => fetchRecord('/places', id, language),
+    getCity: (id, language) => fetchRecord('/cities', id, language),
+    getWalk: (id, language) => fetchRecord('/walks', id, language),
+    getEvent: (id, language) => fetchRecord('/events', id, language),
+    getStory: (request) => postJson<Story>('/story', request, 'paragraphs'),
+    getRoute: async (request) =>
+      (await postJson<{ route: Route | null }>('/route', request, 'route')).route,
+    planDay: (request) => postJson<DayPlan>('/walks/plan', request, 'visits'),
+    askQuestion: (request) => postJson<Answer>('/ask', request, 'placeRefs'),
+    scanImage: (request) => postJson<ScanResult>('/scan', request, 'extractedText'),
     sendReport: (report) => postWithoutReply('/reports', report),
     sendTelemetry: (batch) => postWithoutReply('/telemetry', batch),
     resolvePhotoUrl: (url) => client.getUri({ url }),

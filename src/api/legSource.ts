@@ -1,5 +1,6 @@
 import { calculateDistanceMeters } from '@contract/distance';
-import { MAX_ROUTE_METERS, type Route, type RouteRequest } from '@contract/routes';
+import { MAX_ROUTE_METERS } from '@contract/limits';
+import type { Route, RouteRequest } from '@contract/routes';
 import type { Walk } from '@contract/walks';
 
 import type { RecordSource } from './recordSources';

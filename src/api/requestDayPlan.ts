@@ -1,4 +1,5 @@
-import { type DayPlan, MIN_STOP_COUNT, type PlanRequest } from '@contract/walks';
+import { MIN_STOP_COUNT } from '@contract/limits';
+import type { DayPlan, PlanRequest } from '@contract/walks';
 
 import type { GuideApi } from './guideApi';
 import { isNotFoundError } from './requestError';

@@ -1,6 +1,6 @@
 import type { RequestFailureKind } from '@/api/requestError';
 import type { StartOutcome } from '@/domain/quota';
-import { MAX_HISTORY_MESSAGE_COUNT } from '@contract/ask';
+import { MAX_HISTORY_MESSAGE_COUNT } from '@contract/limits';
 
 import type { LocalDatabase } from './localDatabase';
 import { incrementUsedCount, readRemainingCount } from './quotaRepository';

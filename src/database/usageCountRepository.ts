@@ -1,4 +1,5 @@
-import { MAX_TELEMETRY_COUNT, type TelemetryBatch } from '@contract/telemetry';
+import { MAX_TELEMETRY_COUNT } from '@contract/limits';
+import type { TelemetryBatch } from '@contract/telemetry';
 
 import type { LocalDatabase } from './localDatabase';
 import type { SqlExecutor } from './sqlConnection';

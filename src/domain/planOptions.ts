@@ -5,9 +5,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatMessage, getLanguage } from '@/i18n/formatMessage';
 import type { Position, TimeZoneFields } from '@contract/common';
 import { calculateDistanceMeters } from '@contract/distance';
+import { MAX_ROUTE_METERS } from '@contract/limits';
 import { formatClockMinutes } from '@contract/openState';
 import type { Place } from '@contract/places';
-import { MAX_ROUTE_METERS } from '@contract/routes';
 import type { PlanRequest } from '@contract/walks';
 import { convertToZonedDate } from '@contract/zonedDate';
 

@@ -1,5 +1,5 @@
+import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '@contract/limits';
 import type { Place } from '@contract/places';
-import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '@contract/walks';
 
 export type CityPlaces = { id: string; name: string; places: Place[] };
 

@@ -4,7 +4,8 @@ import { isolateText, joinDetails } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 import type { Position } from '@contract/common';
 import { calculateDistanceMeters } from '@contract/distance';
-import { POLYLINE_PRECISION, type Route, type RouteStep } from '@contract/routes';
+import { POLYLINE_PRECISION } from '@contract/protocol';
+import type { Route, RouteStep } from '@contract/routes';
 
 import { formatDistance, formatDuration } from './measurements';
 import type { Units } from './preferences';

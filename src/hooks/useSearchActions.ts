@@ -10,8 +10,9 @@ import { savePreferences, usePreferenceStore } from '@/store/preferenceStore';
 import { cancelEditing, submitSearchText, useSearchStore } from '@/store/searchStore';
 import { recordUsage } from '@/store/usageStore';
 import type { CitySummary } from '@contract/cities';
+import { MAX_QUERY_LENGTH } from '@contract/limits';
 import type { PlaceSummary } from '@contract/places';
-import { MAX_QUERY_LENGTH, type SuggestQuery } from '@contract/search';
+import type { SuggestQuery } from '@contract/search';
 
 import { useLocalMutation } from './localData';
 import { useRequestPosition } from './useRequestPosition';

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { addUsageCounts, listUsageCounts } from '@/database/usageCountRepository';
 import { recordUsage } from '@/store/usageStore';
-import { MAX_TELEMETRY_COUNT } from '@contract/telemetry';
+import { MAX_TELEMETRY_COUNT } from '@contract/limits';
 
 import { TELEMETRY_INTERVAL_MS } from './telemetry';
 import { ROME } from '../../dev/fakes/app/fixedRecords';

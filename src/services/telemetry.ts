@@ -8,7 +8,7 @@ import {
 } from '@/database/usageCountRepository';
 import { usePreferenceStore } from '@/store/preferenceStore';
 import { recordUsage, useUsageStore } from '@/store/usageStore';
-import { telemetryNameSchema } from '@contract/telemetry';
+import { TELEMETRY_NAMES } from '@contract/protocol';
 
 import type { Services } from './services';
 
@@ -30,9 +30,9 @@ function ignoreFailure(): void {}
 /** Moves the counts from memory to SQLite, or discards them if the user has opted out. */
 async function storeCounts({ database }: TelemetryServices): Promise<void> {
   const countsByName = useUsageStore.getState();
-  const counts = telemetryNameSchema.options
-    .map((name) => ({ name, count: countsByName[name] ?? 0 }))
-    .filter(({ count }) => count > 0);
+  const counts = TELEMETRY_NAMES.map((name) => ({ name, count: countsByName[name] ?? 0 })).filter(
+    ({ count }) => count > 0,
+  );
   if (counts.length === 0) return;
   useUsageStore.setState({}, true);
   if (isTelemetryEnabled()) await addUsageCounts(database, counts);

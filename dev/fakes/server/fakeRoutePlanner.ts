@@ -1,7 +1,8 @@
 import polyline from '@mapbox/polyline';
 
 import type { Position } from '@contract/common';
-import { POLYLINE_PRECISION, type Route, type RouteStep } from '@contract/routes';
+import { POLYLINE_PRECISION } from '@contract/protocol';
+import type { Route, RouteStep } from '@contract/routes';
 
 import { createLeg, estimateLeg } from '../../../server/src/routing/legEstimate';
 import type { RoutePlanner } from '../../../server/src/routing/routePlanner';

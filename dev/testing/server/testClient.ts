@@ -4,7 +4,7 @@ import express, { type RequestHandler } from 'express';
 import pino from 'pino';
 import supertest from 'supertest';
 
-import { INSTALL_ID_HEADER } from '@contract/common';
+import { INSTALL_ID_HEADER } from '@contract/protocol';
 
 import { createErrorHandler } from '../../../server/src/http/errorHandler';
 

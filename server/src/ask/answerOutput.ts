@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_ANSWER_LENGTH } from '@contract/ask';
+import { MAX_ANSWER_LENGTH } from '@contract/limits';
 
 import type { Completion } from '../language-model/languageModel';
 import { createInvalidOutputError } from '../language-model/languageModelError';

@@ -1,8 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
-import { type AskRequest, MAX_QUESTION_LENGTH } from '@contract/ask';
+import type { AskRequest } from '@contract/ask';
 import type { Language } from '@contract/common';
+import { MAX_QUESTION_LENGTH } from '@contract/limits';
 
 import { createPlaceFacts, type PlaceFacts, shortenField } from './placeFacts';
 import type { Candidates } from './retrieval';

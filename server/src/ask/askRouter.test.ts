@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { answerSchema } from '@contract/ask';
-import { INSTALL_ID_HEADER, REQUEST_TIMEOUT_MS } from '@contract/common';
+import { REQUEST_TIMEOUT_MS } from '@contract/limits';
+import { INSTALL_ID_HEADER } from '@contract/protocol';
 
 import { ANSWER_INSTRUCTIONS } from './answerPrompt';
 import { createAskRouter } from './askRouter';

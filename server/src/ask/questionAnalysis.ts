@@ -1,4 +1,5 @@
-import { type AskRequest, MAX_QUESTION_LENGTH } from '@contract/ask';
+import type { AskRequest } from '@contract/ask';
+import { MAX_QUESTION_LENGTH } from '@contract/limits';
 
 import { createNameTokenTest, extractNamedPlaces } from './namedPlaces';
 import { DIETS } from './placeTopics';

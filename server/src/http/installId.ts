@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import { z } from 'zod';
 
-import { INSTALL_ID_HEADER } from '@contract/common';
+import { INSTALL_ID_HEADER } from '@contract/protocol';
 
 import { createInvalidInputError } from './httpError';
 

@@ -5,8 +5,9 @@ import {
   type ZodOpenApiOperationObject,
 } from 'zod-openapi';
 
-import { errorResponseSchema, INSTALL_ID_HEADER } from '@contract/common';
+import { errorResponseSchema } from '@contract/common';
 import { type Endpoint, ENDPOINTS } from '@contract/endpoints';
+import { INSTALL_ID_HEADER } from '@contract/protocol';
 
 import { version } from '../../../package.json';
 

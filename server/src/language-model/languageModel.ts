@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { REQUEST_TIMEOUT_MS } from '@contract/common';
+import { REQUEST_TIMEOUT_MS } from '@contract/limits';
 
 /** How long an HTTP request waits for the model. The rest of the client's timeout is for transfer. */
 export const INTERACTIVE_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2500;

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Position } from '@contract/common';
 import { calculateDistanceMeters } from '@contract/distance';
-import { MAX_ROUTE_METERS } from '@contract/routes';
+import { MAX_ROUTE_METERS } from '@contract/limits';
 import type { PlannedVisit, SkippedPlace } from '@contract/walks';
 
 import { solveItinerary } from './solveItinerary';

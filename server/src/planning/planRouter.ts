@@ -1,8 +1,8 @@
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { Router } from 'express';
 
-import { MAX_ROUTE_METERS } from '@contract/routes';
-import { type DayPlan, MIN_STOP_COUNT, planRequestSchema } from '@contract/walks';
+import { MAX_ROUTE_METERS, MIN_STOP_COUNT } from '@contract/limits';
+import { type DayPlan, planRequestSchema } from '@contract/walks';
 
 import { isWithinWalkingRange, planDay } from './planDay';
 import { loadPlannedWalk } from './plannedWalk';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Language } from '@contract/common';
-import { MIN_STOP_COUNT, type PlannedVisit, type PlanRequest, type Walk } from '@contract/walks';
+import { MIN_STOP_COUNT } from '@contract/limits';
+import type { PlannedVisit, PlanRequest, Walk } from '@contract/walks';
 
 import type { Database } from '../database/database';
 import { loadPlaces } from '../places/placePresenter';

@@ -1,7 +1,8 @@
 import polyline from '@mapbox/polyline';
 import { expect, test } from 'vitest';
 
-import { POLYLINE_PRECISION, routeResponseSchema } from '@contract/routes';
+import { POLYLINE_PRECISION } from '@contract/protocol';
+import { routeResponseSchema } from '@contract/routes';
 
 import { createRouteRouter } from './routeRouter';
 import { createStreetGrid, getOffsetPosition } from '../../../dev/testing/server/streetExtract';

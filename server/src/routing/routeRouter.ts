@@ -1,7 +1,8 @@
 import { Router } from 'express';
 
 import { calculateDistanceMeters } from '@contract/distance';
-import { MAX_ROUTE_METERS, routeRequestSchema } from '@contract/routes';
+import { MAX_ROUTE_METERS } from '@contract/limits';
+import { routeRequestSchema } from '@contract/routes';
 
 import type { RoutePlanner } from './routePlanner';
 import { createInvalidInputError } from '../http/httpError';

@@ -2,7 +2,8 @@ import type { Actor, Query } from '@valhallajs/valhallajs';
 
 import type { Position } from '@contract/common';
 import { calculateDistanceMeters } from '@contract/distance';
-import { MAX_ROUTE_METERS, type Route } from '@contract/routes';
+import { MAX_ROUTE_METERS } from '@contract/limits';
+import type { Route } from '@contract/routes';
 
 import { WALKING_SPEED_KMH } from './legEstimate';
 import type { LegMatrix, MatrixQuery, RouteQuery } from './routePlanner';

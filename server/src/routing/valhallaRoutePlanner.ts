@@ -1,6 +1,7 @@
 import { Actor } from '@valhallajs/valhallajs';
 
-import { type Position, REQUEST_TIMEOUT_MS } from '@contract/common';
+import type { Position } from '@contract/common';
+import { REQUEST_TIMEOUT_MS } from '@contract/limits';
 
 import type { RoutePlanner } from './routePlanner';
 import { createTaskQueue } from './taskQueue';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { MAX_SCAN_IMAGE_BYTES } from '@contract/scans';
+import { MAX_SCAN_IMAGE_BYTES } from '@contract/limits';
 
 import { createScanRouter } from './scanRouter';
 import { AT_COLOSSEUM, insertSmallRome } from '../../../dev/testing/server/askFixtures';

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Language } from '@contract/common';
-import { STORY_CACHE_DAYS } from '@contract/stories';
+import { STORY_CACHE_DAYS } from '@contract/limits';
 
 import { withStoryLease } from './storyLease';
 import { findStoryRow, saveStoryRow, type StoryKey } from './storyRepository';

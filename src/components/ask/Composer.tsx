@@ -7,7 +7,7 @@ import { Typography } from '@/design-system/Typography';
 import { isolateLeftToRight } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 import { setQuestionDraft, useDraftStore } from '@/store/draftStore';
-import { MAX_QUESTION_LENGTH } from '@contract/ask';
+import { MAX_QUESTION_LENGTH } from '@contract/limits';
 
 import { StarterChips } from './StarterChips';
 

@@ -4,7 +4,8 @@ import { useServices } from '@/services/servicesContext';
 import { useLocationStore } from '@/store/locationStore';
 import type { Position } from '@contract/common';
 import { calculateDistanceMeters } from '@contract/distance';
-import { MAX_ROUTE_METERS, type Route } from '@contract/routes';
+import { MAX_ROUTE_METERS } from '@contract/limits';
+import type { Route } from '@contract/routes';
 
 export type Directions =
   | { status: 'loading' | 'noPosition' }

@@ -7,7 +7,7 @@ import { COLORS, TYPE_SCALE } from '@/design-system/tokens';
 import { useSearchActions } from '@/hooks/useSearchActions';
 import { formatMessage } from '@/i18n/formatMessage';
 import { cancelEditing, startEditing, useSearchStore } from '@/store/searchStore';
-import { MAX_QUERY_LENGTH } from '@contract/search';
+import { MAX_QUERY_LENGTH } from '@contract/limits';
 
 const INPUT_STYLE = { minHeight: 50, fontSize: TYPE_SCALE.body.fontSize, color: COLORS.primary };
 

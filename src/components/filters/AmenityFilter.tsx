@@ -8,7 +8,7 @@ import { SwitchRow } from '@/design-system/SwitchRow';
 import { Typography } from '@/design-system/Typography';
 import { formatMessage } from '@/i18n/formatMessage';
 import { toggleAmenity, useFilterStore } from '@/store/filterStore';
-import { amenitySchema } from '@contract/common';
+import { AMENITIES } from '@contract/protocol';
 
 import { AMENITY_ICONS } from '../place/amenityIcons';
 
@@ -29,7 +29,7 @@ export function AmenityFilter(): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {amenitySchema.options.map((amenity) => (
+        {AMENITIES.map((amenity) => (
           <SwitchRow
             key={amenity}
             icon={AMENITY_ICONS[amenity]}

@@ -8,8 +8,8 @@ import { PillChip } from '@/design-system/PillChip';
 import { Typography } from '@/design-system/Typography';
 import { joinDetails } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
+import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '@contract/limits';
 import type { Place } from '@contract/places';
-import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '@contract/walks';
 
 import { SelectionMark } from './SelectionMark';
 import type { PlanForm } from './usePlanForm';

@@ -11,8 +11,8 @@ import { type CityPlaces, getDefaultSelection } from '@/domain/planPlaces';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { formatMessage } from '@/i18n/formatMessage';
 import { showSnackbar } from '@/store/snackbarStore';
+import { MAX_STOP_COUNT } from '@contract/limits';
 import type { Place } from '@contract/places';
-import { MAX_STOP_COUNT } from '@contract/walks';
 
 export type PlanForm = {
   cities: CityPlaces[];

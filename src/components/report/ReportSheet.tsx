@@ -9,7 +9,8 @@ import { Typography } from '@/design-system/Typography';
 import { formatMessage, getLanguage } from '@/i18n/formatMessage';
 import { useServices } from '@/services/servicesContext';
 import { showSnackbar } from '@/store/snackbarStore';
-import { MAX_REPORTED_TEXT_LENGTH, type Report } from '@contract/reports';
+import { MAX_REPORTED_TEXT_LENGTH } from '@contract/limits';
+import type { Report } from '@contract/reports';
 
 import { describeRequestFailure } from '../feedback/RequestFailure';
 

@@ -8,8 +8,8 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from '@contract/common';
+import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '@contract/limits';
 import { placeCategorySchema } from '@contract/places';
-import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '@contract/walks';
 
 import { isValidOpeningHours } from '../../opening-hours/schedule';
 import { MAX_PROMINENCE } from '../place-records/mergeRecords';
