@@ -10,6 +10,7 @@ import { createTestClient } from '../../../dev/testing/server/testClient';
 import { createTestRoutePlanner } from '../../../dev/testing/server/testRoutePlanner';
 
 const FOOTWAY = { highway: 'footway' };
+const STREET = { highway: 'residential' };
 const STEPS = { highway: 'steps' };
 
 // Each feature is attached to the southern edge of the grid.
@@ -19,6 +20,11 @@ const routePlanner = await createTestRoutePlanner([
   // A 100 m private shortcut and a 400 m public path.
   { tags: { ...FOOTWAY, access: 'private' }, offsets: [[0, 0], [0, -100]] },
   { tags: FOOTWAY, offsets: [[0, 0], [-150, 0], [-150, -100], [0, -100], [0, -120]] },
+  // Two 100 m shortcuts that restrict only vehicles, each with a 200 m alternative.
+  { tags: { ...STREET, motor_vehicle: 'destination' }, offsets: [[200, 0], [200, -100]] },
+  { tags: FOOTWAY, offsets: [[200, 0], [250, -1], [250, -100], [200, -100], [200, -150]] },
+  { tags: { ...STREET, access: 'private', foot: 'yes' }, offsets: [[1800, 0], [1800, -100]] },
+  { tags: FOOTWAY, offsets: [[1800, 0], [1850, -1], [1850, -100], [1800, -100], [1800, -150]] },
   // 50 m of steps and a 300 m ramp.
   { tags: STEPS, offsets: [[500, 0], [500, -50]] },
   { tags: FOOTWAY, offsets: [[600, 0], [600, -75], [500, -75], [500, -50]] },
@@ -73,6 +79,13 @@ test('gives each step a maneuver and a street name', async () => {
 
 test('takes the public path instead of a private shortcut', async () => {
   expect((await findRoute([0, 20], [0, -120])).distanceMeters).toBeCloseTo(440, -1);
+});
+
+test.each([
+  ['motor_vehicle=destination', 200],
+  ['access=private and foot=yes', 1800],
+])('takes a shortcut tagged %s', async (_tags, east) => {
+  expect((await findRoute([east, 50], [east, -150])).distanceMeters).toBeCloseTo(200, -1);
 });
 
 test('takes steps by default', async () => {

@@ -25,6 +25,12 @@ const STEP_FREE_SNAP_TOLERANCE_METERS = 30;
 /** With twice the distance between its farthest positions, this bounds the legs of a matrix. */
 const MATRIX_DETOUR_METERS = 3000;
 
+/** Valhalla gives no code to a route that it cannot join to the street at one of its ends. */
+function isNoRouteError(error: unknown): boolean {
+  const { code, message } = error as { code?: unknown; message: string };
+  return NO_ROUTE_ERROR_CODES.includes(code) || /Could not find candidate edge/.test(message);
+}
+
 function createCosting(stepFree: boolean, maxMeters = 2 * MAX_ROUTE_METERS): Query {
   const pedestrian = {
     // The wheelchair type has no access to steps; `step_penalty` would only discourage them.
@@ -73,7 +79,7 @@ export async function requestRoute(
     const query = { locations, directions_type: 'maneuvers', ...createCosting(stepFree) };
     return convertToRoute((await actor.route(query)).trip);
   } catch (error) {
-    if (NO_ROUTE_ERROR_CODES.includes((error as { code?: unknown }).code)) return null;
+    if (isNoRouteError(error)) return null;
     throw error;
   }
 }

@@ -4,7 +4,12 @@ import { join, resolve } from 'node:path';
 
 import { writeBuilderInputs } from './builderInputs';
 import { coversArea } from './coverage';
-import { readManifest, type StoredExtract, storeExtract, writeManifest } from './storedExtracts';
+import {
+  readStoredExtracts,
+  type StoredExtract,
+  storeExtract,
+  writeManifest,
+} from './storedExtracts';
 import { runValhallaTool } from './valhallaTools';
 import {
   createImportSummary,
@@ -29,7 +34,9 @@ async function collectExtracts(
   { replacesAll, onProgress }: BuildOptions,
 ): Promise<{ extracts: StoredExtract[]; summary: ImportSummary }> {
   const summary = createImportSummary();
-  const previousExtracts = previousTileSet ? await readManifest(previousTileSet.directory) : [];
+  const previousExtracts = previousTileSet
+    ? await readStoredExtracts(previousTileSet.directory)
+    : [];
   let extracts = replacesAll ? [] : previousExtracts;
   summary.removedCount = previousExtracts.length - extracts.length;
 

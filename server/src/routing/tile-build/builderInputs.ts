@@ -20,7 +20,7 @@ export async function writeBuilderInputs(
   const writtenWayIds = new Set<number>();
   for (const extract of extracts.toReversed()) {
     const file = await indexPbfFile(join(tileSetDirectory, extract.fileName));
-    const { streetWayIds, escalatorWayIds, incompleteWayIds } = await scanStreets(file);
+    const { streetWayIds, tagOverridesByWayId, incompleteWayIds } = await scanStreets(file);
     if (streetWayIds.length === 0)
       throw new Error(`${extract.sourceName}: the extract holds no streets`);
     const duplicateWayIds = streetWayIds.filter((wayId) => writtenWayIds.has(wayId));
@@ -28,8 +28,7 @@ export async function writeBuilderInputs(
     await copyExtract(file, join(outputDirectory, extract.fileName), {
       // An incomplete pedestrian area hangs the builder, and routes fail on a duplicate street.
       omittedWayIds: new Set([...incompleteWayIds, ...duplicateWayIds]),
-      // Valhalla keeps wheelchairs off steps, but not off escalators.
-      inaccessibleWayIds: new Set(escalatorWayIds),
+      tagOverridesByWayId,
     });
 
     if (

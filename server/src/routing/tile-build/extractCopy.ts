@@ -3,13 +3,14 @@ import { constants, deflateSync } from 'node:zlib';
 
 import Pbf from 'pbf';
 
+import { OVERRIDE_STRINGS, type TagOverride } from './tagOverrides';
 import { type PbfFile, readBlock } from '../../importers/osm/pbf/pbfFile';
 import { GROUP_FIELDS } from '../../importers/osm/pbf/primitiveBlock';
 
 type WayEdits = {
   omittedWayIds: Set<number>;
-  /** These ways gain the tag `wheelchair=no`. */
-  inaccessibleWayIds: Set<number>;
+  /** Appended to the way's tags. Of two values for one key, Valhalla reads the last. */
+  tagOverridesByWayId: Map<number, TagOverride[]>;
 };
 
 // Field numbers from OpenStreetMap's fileformat.proto and osmformat.proto.
@@ -56,10 +57,10 @@ function mapField(
   return Buffer.concat(chunks);
 }
 
-function appendPackedValue(message: Uint8Array, field: number, value: number): Buffer {
+function appendPackedValues(message: Uint8Array, field: number, values: number[]): Buffer {
   const writer = new Pbf();
-  writer.writeVarint(value);
-  return mapField(message, field, (values) => Buffer.concat([values, writer.finish()]));
+  for (const value of values) writer.writeVarint(value);
+  return mapField(message, field, (packed) => Buffer.concat([packed, writer.finish()]));
 }
 
 function readWayId(encodedWay: Uint8Array): number {
@@ -70,22 +71,25 @@ function readWayId(encodedWay: Uint8Array): number {
   return wayId;
 }
 
-function editBlock(block: Uint8Array, { omittedWayIds, inaccessibleWayIds }: WayEdits): Buffer {
+function editBlock(block: Uint8Array, { omittedWayIds, tagOverridesByWayId }: WayEdits): Buffer {
   let stringCount = 0;
   const blockWithTagStrings = mapField(block, BLOCK_FIELDS.stringTable, (stringTable) => {
     new Pbf(stringTable).readFields(() => stringCount++, undefined);
     const writer = new Pbf();
-    writer.writeStringField(STRING_FIELD, 'wheelchair');
-    writer.writeStringField(STRING_FIELD, 'no');
+    for (const text of OVERRIDE_STRINGS) writer.writeStringField(STRING_FIELD, text);
     return Buffer.concat([stringTable, writer.finish()]);
   });
+  const getStringIndex = (text: string): number => stringCount + OVERRIDE_STRINGS.indexOf(text);
   return mapField(blockWithTagStrings, BLOCK_FIELDS.group, (group) =>
     mapField(group, GROUP_FIELDS.way, (way) => {
       const wayId = readWayId(way);
       if (omittedWayIds.has(wayId)) return undefined;
-      if (!inaccessibleWayIds.has(wayId)) return way;
-      const wayWithKey = appendPackedValue(way, WAY_FIELDS.keys, stringCount);
-      return appendPackedValue(wayWithKey, WAY_FIELDS.values, stringCount + 1);
+      const overrides = tagOverridesByWayId.get(wayId);
+      if (!overrides) return way;
+      const keyIndexes = overrides.map(({ key }) => getStringIndex(key));
+      const valueIndexes = overrides.map(({ value }) => getStringIndex(value));
+      const wayWithKeys = appendPackedValues(way, WAY_FIELDS.keys, keyIndexes);
+      return appendPackedValues(wayWithKeys, WAY_FIELDS.values, valueIndexes);
     }),
   );
 }

@@ -3,19 +3,30 @@ import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import { type Coverage, readCoverage } from './coverage';
-import type { PbfFile } from '../../importers/osm/pbf/pbfFile';
+import { indexPbfFile, type PbfFile } from '../../importers/osm/pbf/pbfFile';
 
 /** Valhalla cannot add to existing tiles, so a tile set keeps its extracts for the next build. */
-export type StoredExtract = { sourceName: string; fileName: string; coverage: Coverage };
+export type StoredExtract = ManifestEntry & { coverage: Coverage };
+
+type ManifestEntry = { sourceName: string; fileName: string };
 
 const MANIFEST_FILE_NAME = 'extracts.json';
 
-export async function readManifest(tileSetDirectory: string): Promise<StoredExtract[]> {
-  return JSON.parse(await readFile(join(tileSetDirectory, MANIFEST_FILE_NAME), 'utf8'));
+/** Coverage is measured anew, so that all extracts of a build are compared on one grid. */
+export async function readStoredExtracts(tileSetDirectory: string): Promise<StoredExtract[]> {
+  const manifestPath = join(tileSetDirectory, MANIFEST_FILE_NAME);
+  const entries: ManifestEntry[] = JSON.parse(await readFile(manifestPath, 'utf8'));
+  const extracts: StoredExtract[] = [];
+  for (const entry of entries) {
+    const file = await indexPbfFile(join(tileSetDirectory, entry.fileName));
+    extracts.push({ ...entry, coverage: await readCoverage(file) });
+  }
+  return extracts;
 }
 
 export function writeManifest(tileSetDirectory: string, extracts: StoredExtract[]): Promise<void> {
-  return writeFile(join(tileSetDirectory, MANIFEST_FILE_NAME), JSON.stringify(extracts));
+  const entries = extracts.map(({ sourceName, fileName }) => ({ sourceName, fileName }));
+  return writeFile(join(tileSetDirectory, MANIFEST_FILE_NAME), JSON.stringify(entries));
 }
 
 export async function storeExtract(

@@ -1,3 +1,4 @@
+import { listTagOverrides, type TagOverride } from './tagOverrides';
 import { visitNodes } from '../../importers/osm/pbf/nodes';
 import { decodeBlocks, type PbfFile } from '../../importers/osm/pbf/pbfFile';
 import type { PrimitiveBlock } from '../../importers/osm/pbf/primitiveBlock';
@@ -5,7 +6,7 @@ import { listMemberIds, listWayNodeIds, visitShapes } from '../../importers/osm/
 
 type StreetScan = {
   streetWayIds: number[];
-  escalatorWayIds: number[];
+  tagOverridesByWayId: Map<number, TagOverride[]>;
   /** The outlines of pedestrian areas that refer to nodes outside the extract. */
   incompleteWayIds: number[];
 };
@@ -33,12 +34,13 @@ async function readPedestrianAreaMemberIds(file: PbfFile): Promise<Set<number>> 
 export async function scanStreets(file: PbfFile): Promise<StreetScan> {
   const memberWayIds = await readPedestrianAreaMemberIds(file);
   const areaOutlines: { wayId: number; nodeIds: number[] }[] = [];
-  const escalatorWayIds: number[] = [];
+  const tagOverridesByWayId = new Map<number, TagOverride[]>();
   const streetWayIds: number[] = [];
   await visitBlocks(file, (block) =>
     visitShapes(block, { type: 'way', requiredKeys: HIGHWAY_KEYS }, (way, tags) => {
       if (tags || memberWayIds.has(way.id)) streetWayIds.push(way.id);
-      if (tags?.highway === 'steps' && tags.conveying) escalatorWayIds.push(way.id);
+      const tagOverrides = tags ? listTagOverrides(tags) : [];
+      if (tagOverrides.length > 0) tagOverridesByWayId.set(way.id, tagOverrides);
       if (tags?.area === 'yes' || memberWayIds.has(way.id)) {
         areaOutlines.push({ wayId: way.id, nodeIds: listWayNodeIds(way) });
       }
@@ -52,5 +54,5 @@ export async function scanStreets(file: PbfFile): Promise<StreetScan> {
   const incompleteWayIds = areaOutlines
     .filter(({ nodeIds }) => nodeIds.some((nodeId) => missingNodeIds.has(nodeId)))
     .map(({ wayId }) => wayId);
-  return { streetWayIds, escalatorWayIds, incompleteWayIds };
+  return { streetWayIds, tagOverridesByWayId, incompleteWayIds };
 }
