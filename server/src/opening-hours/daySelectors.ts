@@ -1,10 +1,18 @@
 import { LRUCache } from 'lru-cache';
 import OpeningHours from 'opening_hours';
 
+/** The library exports no such list, and prints to stderr when it is given any other country. */
+export const PUBLIC_HOLIDAY_COUNTRY_CODES = `
+  AR AT AU BE BG BR BY CA CH CI CN CZ DE DK EE ES FI FR GE GG GI GR HR HU IE IM IT JE JP
+  LT LU LV MC MD MT MX NA NF NL NO NZ PL PM PT RO RS RU SE SI SJ SK SM UA US VN XA ZA
+`
+  .trim()
+  .split(/\s+/);
+
 const selectorByKey = new LRUCache<string, OpeningHours>({ max: 1000 });
 const isMatchByKey = new LRUCache<string, boolean>({ max: 50_000 });
 
-function parseSelector(daySelector: string, countryCode: string): OpeningHours {
+export function parseSelector(daySelector: string, countryCode: string): OpeningHours {
   const key = `${countryCode} ${daySelector}`;
   // The coordinates serve only sun times, which no day selector has.
   const location = {
@@ -18,24 +26,9 @@ function parseSelector(daySelector: string, countryCode: string): OpeningHours {
   return selector;
 }
 
-function hasPublicHolidays(countryCode: string): boolean {
-  try {
-    return Boolean(parseSelector('PH', countryCode));
-  } catch {
-    return false;
-  }
-}
-
-const hasPublicHolidaysByCountry = new LRUCache<string, boolean>({
-  max: 300,
-  memoMethod: hasPublicHolidays,
-});
-
 function evaluateSelector(daySelector: string, countryCode: string, epochDay: number): boolean {
   // School holidays differ by region, which a place does not have.
-  const usesPublicHolidays =
-    daySelector.includes('PH') && hasPublicHolidaysByCountry.memo(countryCode);
-  const unknownHoliday = usesPublicHolidays ? 'SH' : '[PS]H';
+  const unknownHoliday = PUBLIC_HOLIDAY_COUNTRY_CODES.includes(countryCode) ? 'SH' : '[PS]H';
   const knownDays = daySelector.replace(
     new RegExp(`${unknownHoliday},|,${unknownHoliday}`, 'g'),
     '',
