@@ -8,7 +8,7 @@ test.each([
   ['prose after reasoning', '<think>Which {one}?</think>Try Tazza.'],
   ['references of the wrong type', '{"text": "Try Tazza.", "placeRefs": "a"}'],
   ['another field name', '{"answer": "Try Tazza."}'],
-  ['a trailing comma', '{"text": "Try Tazza.", "placeRefs": ["a",]}'],
+  ['invalid JSON', '{"text": "Try Tazza.", "placeRefs": [a]}'],
 ])('reads %s as plain text with no references', (_name, text) => {
   expect(parseAnswerOutput({ text, isTruncated: false })).toEqual({
     text: 'Try Tazza.',

@@ -91,6 +91,18 @@ function findArena() {
 }
 
 describe('places', () => {
+  test('keeps the tips of a reply that omits bestTime', async () => {
+    setModelOutputs({ visitAdvice: () => ({ tips: MODEL_OUTPUTS.visitAdvice().tips }) });
+    await runGeneration();
+    expect((await findArena()).texts.en.tips).toEqual(['Book ahead.']);
+  });
+
+  test('reads translations that are wrapped like the input', async () => {
+    setModelOutputs({ translation: (input) => ({ texts: MODEL_OUTPUTS.translation(input) }) });
+    await runGeneration();
+    expect((await findArena()).name_ar).toBe(translateText('Arena'));
+  });
+
   test('stores a story in both languages', async () => {
     await runGeneration();
     const stories = await database.selectFrom('stories').select('lang').orderBy('lang').execute();

@@ -42,9 +42,13 @@ export async function translateToArabic(
   const keys = Object.keys(input.texts);
   if (keys.length === 0) return {};
   const outputSchema = z.object(Object.fromEntries(keys.map((key) => [key, z.string()])));
+  // Models often repeat the shape of the input.
+  const tolerantOutputSchema = outputSchema.or(
+    z.object({ texts: outputSchema }).transform(({ texts }) => texts),
+  );
 
   function parseTranslations(completion: Completion): Texts {
-    const output = parseOutput(outputSchema, completion);
+    const output = parseOutput(tolerantOutputSchema, completion);
     const entries = keys.map((key) => [key, convertToPlainText(output[key])]);
     for (const [key, translation] of entries) validateTranslation(translation, input.texts[key]);
     return Object.fromEntries(entries);

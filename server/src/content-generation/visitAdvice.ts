@@ -27,6 +27,10 @@ Reply with only this JSON: {"bestTime": {"quote": "...", "text": "..."} or null,
 
 const claimSchema = z.object({ quote: z.string(), text: z.string() });
 const outputSchema = z.object({ bestTime: claimSchema.nullable(), tips: z.array(claimSchema) });
+const tolerantOutputSchema = z.object({
+  bestTime: outputSchema.shape.bestTime.catch(null),
+  tips: outputSchema.shape.tips.catch([]),
+});
 
 type VisitAdvice = Pick<PlaceText, 'bestTime' | 'tips'>;
 
@@ -41,12 +45,11 @@ function parseAdvice(completion: Completion, sourceText: string): VisitAdvice {
       .map(({ text }) => convertToPlainText(text))
       .filter((text) => text.length <= maxLength && isWrittenIn(text, 'en'));
   }
-  const output = parseOutput(outputSchema, completion);
+  const output = parseOutput(tolerantOutputSchema, completion);
+  const bestTimeClaims = output.bestTime ? [output.bestTime] : [];
   const tips = listSupportedTexts(output.tips, MAX_TIP_LENGTH).slice(0, MAX_TIP_COUNT);
   return {
-    bestTime: listSupportedTexts(output.bestTime ? [output.bestTime] : [], MAX_BEST_TIME_LENGTH).at(
-      0,
-    ),
+    bestTime: listSupportedTexts(bestTimeClaims, MAX_BEST_TIME_LENGTH).at(0),
     tips: tips.length > 0 ? tips : undefined,
   };
 }

@@ -19,6 +19,13 @@ test('finds the same object however the model wraps it', () => {
   );
 });
 
+test.each([
+  ['a line break in a string', '{"lines": ["a,]\nb"]}'],
+  ['trailing commas', '{"lines": ["a,]\\nb",],\n}'],
+])('finds an object with %s', (_name, text) => {
+  expect(findJsonObject(text)).toEqual({ lines: ['a,]\nb'] });
+});
+
 test.each(['', 'Plain prose.', '{"text": "cut', '<think>{"text": "draft"}'])(
   'finds no object in %j',
   (text) => {
@@ -30,6 +37,7 @@ test.each([
   ['## The **old** arena', 'The old arena'],
   ['- one\n* two', '• one\n• two'],
   ['See [the site](https://example.com) [1].', 'See the site.'],
+  ['The <b>old</b> arena<br>Look up', 'The old arena\nLook up'],
   ['a\0b\ud800c', 'abc'],
   ['one\r\ntwo', 'one\ntwo'],
 ])('converts %j to plain text', (text, expectedText) => {

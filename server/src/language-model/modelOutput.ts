@@ -9,11 +9,19 @@ export function removeReasoning(text: string): string {
   return reply.split('<think>')[0];
 }
 
+/** Corrects the two usual syntax errors of models: line breaks in a string, and trailing commas. */
+function repairJson(json: string): string {
+  return json.replace(/"(?:[^"\\]|\\.)*"|,(?=\s*[\]}])/g, (token) =>
+    token === ',' ? '' : token.replace(/\r?\n/g, '\\n'),
+  );
+}
+
 /** Returns the JSON object in `text`, which may be wrapped in a code fence or in prose. */
 export function findJsonObject(text: string): unknown {
   const reply = removeReasoning(text);
+  const json = reply.slice(reply.search(/\{\s*"/), reply.lastIndexOf('}') + 1);
   try {
-    return JSON.parse(reply.slice(reply.search(/\{\s*"/), reply.lastIndexOf('}') + 1));
+    return JSON.parse(repairJson(json));
   } catch {
     return undefined;
   }
@@ -28,9 +36,11 @@ export function parseOutput<Output>(schema: z.ZodType<Output>, completion: Compl
   );
 }
 
-/** Removes Markdown, footnote numbers, and the characters that PostgreSQL cannot store. */
+/** Removes formatting, footnote numbers, and the characters that PostgreSQL cannot store. */
 export function convertToPlainText(text: string): string {
   return text
+    .replace(/<br ?\/?>|<\/p>/gi, '\n')
+    .replace(/<\/?(b|i|em|strong|p)>/gi, '')
     .replace(/[ \t]+/g, ' ')
     .replace(/(?!\n)[\p{Cc}\p{Cs}]/gu, '')
     .replace(/^ ?#{1,6} /gm, '')

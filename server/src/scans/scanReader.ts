@@ -28,14 +28,14 @@ const outputSchema = z.object({
 export type ScanReading = z.infer<typeof outputSchema>;
 
 const textSchema = z
-  .string()
+  .union([z.string(), z.array(z.string()).transform((lines) => lines.join('\n'))])
   .nullable()
   .transform((text) => truncateAtSentence(convertToPlainText(text ?? ''), MAX_TEXT_LENGTH));
 
 const tolerantOutputSchema = z.object({
   extractedText: textSchema,
   kind: z.string().toLowerCase().pipe(scanKindSchema).catch('other'),
-  explanation: textSchema,
+  explanation: textSchema.default(''),
 });
 
 export const EMPTY_READING: ScanReading = { extractedText: '', kind: 'other', explanation: '' };

@@ -58,11 +58,19 @@ describe('result', () => {
 
   test.each([
     ['finds no text', createCompletionHandler({ ...READING, extractedText: null })],
+    ['finds no text and omits the other fields', createCompletionHandler({ extractedText: '' })],
     ['refuses', createCompletionHandler(null, { refusal: 'No.' })],
   ])('is empty when the model %s', async (_name, handler) => {
     modelServer.setHandler(handler);
     const { body } = await sendScan().expect(200);
     expect(body).toMatchObject({ extractedText: '', explanation: '', kind: 'other' });
+  });
+
+  test('joins text that is given as a list of lines', async () => {
+    modelServer.setHandler(
+      createCompletionHandler({ ...READING, extractedText: ['VIA', 'SACRA'] }),
+    );
+    expect((await sendScan()).body.extractedText).toBe('VIA\nSACRA');
   });
 
   test('reads an unknown kind as other', async () => {

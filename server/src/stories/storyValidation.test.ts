@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { MAX_PARAGRAPH_LENGTH, parseStoryParagraphs } from './storyValidation';
+import { MAX_PARAGRAPH_LENGTH, MAX_STORY_LENGTH, parseStoryParagraphs } from './storyValidation';
 
 const SOURCE_TEXT = 'An earthquake damaged the arena in 1349. It was restored in 1807–27. '.repeat(
   6,
@@ -26,9 +26,25 @@ test('splits a long paragraph between sentences', () => {
   expect(paragraphs.join(' ')).toBe(longParagraph);
 });
 
-test('rejects a sentence that is too long to be a paragraph', () => {
+test('splits a long sentence between clauses', () => {
+  const longSentence = `${'اهتزت الحلبة وسقط الجدار، '.repeat(25)}ثم هدأت.`;
+  expect(parseParagraphs([longSentence], 'ar')).toHaveLength(2);
+});
+
+test('shortens a story that exceeds the limit but not its source text', () => {
+  const paragraphs = Array(130).fill('The arena shook and the wall fell.');
+  const story = parseParagraphs(paragraphs, 'en', SOURCE_TEXT.repeat(10)).join('\n');
+  expect(story.length).toBeLessThanOrEqual(MAX_STORY_LENGTH);
+});
+
+test('accepts a sourced number without its thousands separator', () => {
+  const paragraphs = ['في القاعة 1001 تمثال.'];
+  expect(parseParagraphs(paragraphs, 'ar', 'The hall has 1,001 statues.')).toEqual(paragraphs);
+});
+
+test('rejects a clause that is too long to be a paragraph', () => {
   const longSentence = 'the arena '.repeat(MAX_PARAGRAPH_LENGTH / 8);
-  expect(() => parseParagraphs([longSentence])).toThrow('has a sentence of over');
+  expect(() => parseParagraphs([longSentence])).toThrow('has a clause of over');
 });
 
 test('rejects a long story told from one line of source text', () => {

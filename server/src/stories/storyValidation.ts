@@ -6,12 +6,12 @@ import type { Completion } from '../language-model/languageModel';
 import { createInvalidOutputError } from '../language-model/languageModelError';
 import { convertToPlainText, parseOutput } from '../language-model/modelOutput';
 import { isWrittenIn, LANGUAGE_NAMES } from '../language-model/outputLanguage';
-import { groupSentences } from '../language-model/sentences';
+import { groupSentences, truncateAtSentence } from '../language-model/sentences';
 import { hasUnsourcedYear } from '../language-model/unsourcedYears';
 
 /** About half a minute of speech, which is what Play repeats after Pause. */
 export const MAX_PARAGRAPH_LENGTH = 500;
-const MAX_STORY_LENGTH = 4000;
+export const MAX_STORY_LENGTH = 4000;
 
 const tolerantOutputSchema = z.object({
   paragraphs: z.union([z.string(), z.array(z.string()).transform((items) => items.join('\n'))]),
@@ -23,8 +23,9 @@ export function parseStoryParagraphs(
   sourceText: string,
   language: Language,
 ): string[] {
-  const story = convertToPlainText(parseOutput(tolerantOutputSchema, completion).paragraphs);
-  if (story.length > Math.min(MAX_STORY_LENGTH, 2 * sourceText.length + MAX_PARAGRAPH_LENGTH)) {
+  const output = parseOutput(tolerantOutputSchema, completion);
+  const story = truncateAtSentence(convertToPlainText(output.paragraphs), MAX_STORY_LENGTH);
+  if (story.length > 2 * sourceText.length + MAX_PARAGRAPH_LENGTH) {
     throw createInvalidOutputError('is longer than its source text supports');
   }
   if (!isWrittenIn(story, language)) {
@@ -38,7 +39,7 @@ export function parseStoryParagraphs(
     .filter((line) => /\p{L}/u.test(line))
     .flatMap((line) => groupSentences(line, MAX_PARAGRAPH_LENGTH));
   if (paragraphs.some((paragraph) => paragraph.length > MAX_PARAGRAPH_LENGTH)) {
-    throw createInvalidOutputError(`has a sentence of over ${MAX_PARAGRAPH_LENGTH} characters`);
+    throw createInvalidOutputError(`has a clause of over ${MAX_PARAGRAPH_LENGTH} characters`);
   }
   return paragraphs;
 }
