@@ -168,3 +168,12 @@ test('prominence falls from a famous sight to a bare attraction and a chain cafÃ
   ].map((tags) => convertTags(tags).prominence ?? 0);
   expect(scores).toEqual([...new Set(scores)].sort((first, second) => second - first));
 });
+
+test('ranks a museum with a notable building above one with a few translated names', () => {
+  const translatedNames = { 'name:fi': 'A', 'name:sv': 'B', 'name:en': 'C', 'name:de': 'D' };
+  const tags = { name: 'Aurora', tourism: 'museum', wikidata: 'Q1', architect: 'Anonymous' };
+  const building = { type: 'way', id: 1, tags, position: { lat: 1, lng: 2 } } as const;
+  expect(convertElement(building, findPlaceKind(tags), () => []).prominence).toBeGreaterThan(
+    convertMuseum({ wikidata: 'Q2', ...translatedNames }).prominence,
+  );
+});

@@ -7,9 +7,9 @@ import { isEatery, type PlaceRecord } from '../place-records/placeRecord';
 /** A condition and the points that it earns. */
 type Signal = [unknown, number];
 
-/** Bilingual cities name everything in up to this many languages. */
-const USUAL_LANGUAGE_COUNT = 2;
-const POINTS_PER_LANGUAGE_DOUBLING = 75;
+/** A bilingual city names even minor sights in its two languages and in English. */
+const USUAL_LANGUAGE_COUNT = 3;
+const POINTS_PER_LANGUAGE_DOUBLING = 115;
 const MAX_LANGUAGE_POINTS = 400;
 
 /** Of the objects that refer to one article, the one that has its title is the main one. */
@@ -19,14 +19,17 @@ function isArticleSubject({ localName, wikipediaTitles = [] }: PlaceRecord): boo
 
 function listSightSignals(tags: Tags, record: PlaceRecord): Signal[] {
   // Mappers translate the names of the sights that foreigners know: the best sign of fame in the data.
-  const extraLanguageCount = Math.max(0, countTranslatedNames(tags) - USUAL_LANGUAGE_COUNT);
-  const languagePoints = POINTS_PER_LANGUAGE_DOUBLING * Math.log2(1 + extraLanguageCount);
+  const languageRatio = Math.max(1, countTranslatedNames(tags) / USUAL_LANGUAGE_COUNT);
+  const languagePoints = POINTS_PER_LANGUAGE_DOUBLING * Math.log2(languageRatio);
   const isDocumented = record.wikidataId ?? record.wikipediaTitles;
   return [
     [true, Math.min(MAX_LANGUAGE_POINTS, languagePoints) * (isDocumented ? 1 : 0.5)],
     [isDocumented, 100],
     [record.wikipediaTitles, 70],
     [tags.tourism === 'attraction' && (isDocumented ?? record.website), 90],
+    // A large museum is mapped as its building, and a small one as a node inside another's.
+    [tags.tourism === 'museum' && isDocumented && !record.id.startsWith('osm-n'), 50],
+    [tags.architect && isDocumented, 40],
     [tags.heritage, 20],
     [tags.heritage === '1' || tags['ref:whc'], 70],
     [tags.building === 'cathedral' || tags.building === 'basilica', 35],

@@ -115,6 +115,14 @@ test('gives a listing between two branches to the nearer one', () => {
   ).toEqual([['osm-n1'], ['osm-n2', 'wv-1']]);
 });
 
+test.each([
+  [10, 1],
+  [60, 2],
+])('a café and a listing that adds a district, %i m apart, are %i places', (meters, count) => {
+  const listing = createCafe('wikivoyage', 'wv-1', meters, { names: { en: 'Moka Trastevere' } });
+  expect(clusterIds(createCafe('osm', 'osm-n1', 0), listing)).toHaveLength(count);
+});
+
 test('attaches an article to the place that refers to its title', () => {
   const wikipediaTitles = ['en:Belfry'];
   expect(

@@ -1,6 +1,6 @@
 import type { Position } from '@contract/common';
 
-import { isEatery, type PlaceRecord } from './placeRecord';
+import { getMainName, isEatery, type PlaceRecord } from './placeRecord';
 import { getBoxAround } from '../../search/geography';
 import { splitSearchWords } from '../../text/foldText';
 
@@ -28,13 +28,16 @@ const EATERY_WORDS = new Set(
 /** Words that one source includes in the name of a sight and another omits. */
 const SIGHT_WORDS = new Set(splitSearchWords('church basilica chiesa église iglesia temple'));
 
-/** Returns the words that identify `name`, sorted: `Ristorante La Pergola` gives `pergola`. */
-function normalizeName(name: string, genericWords: Set<string>): string {
-  const words = splitSearchWords(name);
-  const specificWords = words.filter(
+function listSpecificWords(name: string, genericWords: Set<string>): string[] {
+  return splitSearchWords(name).filter(
     (word) => !FUNCTION_WORDS.has(word) && !genericWords.has(word),
   );
-  return (specificWords.length > 0 ? specificWords : words).sort().join('');
+}
+
+/** Returns the words that identify `name`, sorted: `Ristorante La Pergola` gives `pergola`. */
+function normalizeName(name: string, genericWords: Set<string>): string {
+  const specificWords = listSpecificWords(name, genericWords);
+  return (specificWords.length > 0 ? specificWords : splitSearchWords(name)).sort().join('');
 }
 
 /** Two positions within `MAX_NAME_MATCH_METERS` share the grid cell of their midpoint. */
@@ -46,15 +49,30 @@ function listCells(position: Position): string[] {
   return [...new Set(corners)];
 }
 
-function listNameKeys(record: PlaceRecord): string[] {
-  const { position, localName, names, alternateNames = [] } = record;
-  if (!position) return [];
+function createNameKeys(record: PlaceRecord, names: (string | undefined)[]): string[] {
+  if (!record.position) return [];
   const genericWords = isEatery(record) ? EATERY_WORDS : SIGHT_WORDS;
-  const cells = listCells(position);
-  return [localName, names?.en, names?.ar, ...alternateNames]
+  const cells = listCells(record.position);
+  return names
     .map((name) => name && normalizeName(name, genericWords))
     .filter(Boolean)
     .flatMap((name) => cells.map((cell) => `${NAME_PREFIX}${cell}:${name}`));
+}
+
+export function listWholeNameKeys(record: PlaceRecord): string[] {
+  const { localName, names, alternateNames = [] } = record;
+  return createNameKeys(record, [localName, names?.en, names?.ar, ...alternateNames]);
+}
+
+/** A listing often adds a district or a hotel to an eatery's name: `Buddha-Bar Monte-Carlo`. */
+function listShortenedNameKeys(record: PlaceRecord): string[] {
+  if (record.sourceKind !== 'wikivoyage' || !isEatery(record)) return [];
+  const words = getMainName(record)?.split(' ') ?? [];
+  const names = words.map((_, wordCount) => words.slice(0, wordCount).join(' '));
+  return createNameKeys(
+    record,
+    names.filter((name) => listSpecificWords(name, EATERY_WORDS).length > 0),
+  );
 }
 
 /** Returns the keys under which other records of the same place can find `record`. */
@@ -64,7 +82,8 @@ export function listMatchKeys(record: PlaceRecord): string[] {
     ...new Set([
       ...(wikidataId ? [WIKIDATA_PREFIX + wikidataId] : []),
       ...wikipediaTitles.map((title) => WIKIPEDIA_PREFIX + title),
-      ...listNameKeys(record),
+      ...listWholeNameKeys(record),
+      ...listShortenedNameKeys(record),
     ]),
   ];
 }

@@ -1,6 +1,12 @@
 import { calculateDistanceMeters } from '@contract/distance';
 
-import { MAX_NAME_MATCH_METERS, NAME_PREFIX, WIKIDATA_PREFIX, WIKIPEDIA_PREFIX } from './matchKeys';
+import {
+  listWholeNameKeys,
+  MAX_NAME_MATCH_METERS,
+  NAME_PREFIX,
+  WIKIDATA_PREFIX,
+  WIKIPEDIA_PREFIX,
+} from './matchKeys';
 import { comparePrecedence, getMainName, isEatery, type StoredRecord } from './placeRecord';
 import { splitSearchWords } from '../../text/foldText';
 
@@ -24,6 +30,7 @@ const MAX_DUPLICATE_METERS = { eatery: 25, sightByName: 120, sightByReference: 1
 /** Two sources often disagree on the position of one place. */
 const MAX_CROSS_SOURCE_METERS = {
   eateryByName: 120,
+  eateryByShortenedName: 25,
   sightByName: MAX_NAME_MATCH_METERS,
   eateryByReference: 500,
   sightByReference: 20_000,
@@ -33,7 +40,8 @@ function foldMainName(record: StoredRecord): string {
   return splitSearchWords(getMainName(record) ?? '').join('');
 }
 
-function isDuplicate({ first, second, distanceMeters }: RecordMatch, isByName: boolean): boolean {
+function isDuplicate({ first, second, distanceMeters }: RecordMatch, key: string): boolean {
+  const isByName = key.startsWith(NAME_PREFIX);
   if (isEatery(first) !== isEatery(second)) return false;
   if (isByName && foldMainName(first) !== foldMainName(second)) return false;
   const { eatery, sightByName, sightByReference } = MAX_DUPLICATE_METERS;
@@ -45,17 +53,17 @@ function isDuplicate({ first, second, distanceMeters }: RecordMatch, isByName: b
   return distanceMeters <= (isByName ? sightByName : sightByReference);
 }
 
-function isCrossSourceMatch(
-  { first, second, distanceMeters }: RecordMatch,
-  isByName: boolean,
-): boolean {
-  const { eateryByName, sightByName, eateryByReference, sightByReference } =
+function isCrossSourceMatch({ first, second, distanceMeters }: RecordMatch, key: string): boolean {
+  const isByName = key.startsWith(NAME_PREFIX);
+  const { eateryByName, eateryByShortenedName, sightByName, eateryByReference, sightByReference } =
     MAX_CROSS_SOURCE_METERS;
   const hasEatery = isEatery(first) || isEatery(second);
   if (!isByName) return distanceMeters <= (hasEatery ? eateryByReference : sightByReference);
   // A café is often named after the sight beside it.
   if (isEatery(first) !== isEatery(second)) return false;
-  return distanceMeters <= (hasEatery ? eateryByName : sightByName);
+  if (!hasEatery) return distanceMeters <= sightByName;
+  const isWholeName = [first, second].every((record) => listWholeNameKeys(record).includes(key));
+  return distanceMeters <= (isWholeName ? eateryByName : eateryByShortenedName);
 }
 
 function createMatch(key: string, first: StoredRecord, second: StoredRecord): RecordMatch | null {
@@ -67,7 +75,7 @@ function createMatch(key: string, first: StoredRecord, second: StoredRecord): Re
   const match = { first, second, rank, distanceMeters };
   if (key.startsWith(ID_PREFIX)) return match;
   const isPlausible = first.sourceKind === second.sourceKind ? isDuplicate : isCrossSourceMatch;
-  return isPlausible(match, key.startsWith(NAME_PREFIX)) ? match : null;
+  return isPlausible(match, key) ? match : null;
 }
 
 function hasRetiredRecord({ first, second }: RecordMatch): boolean {
