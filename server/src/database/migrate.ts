@@ -1,4 +1,4 @@
-import { Migrator } from 'kysely';
+import { Migrator, sql } from 'kysely';
 
 import type { Database } from './database';
 import * as places from './migrations/001-places';
@@ -26,8 +26,20 @@ function createMigrator(database: Database): Migrator {
   return new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
 }
 
+/** `SQL_ASCII`, the default of a C-locale cluster, stores Arabic but matches its typos by bytes. */
+async function assertUtf8Encoding(database: Database): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(database);
+  const encoding = rows[0].server_encoding;
+  if (encoding !== 'UTF8') {
+    throw new Error(
+      `The database at DATABASE_URL has the encoding ${encoding}: create it with --encoding UTF8`,
+    );
+  }
+}
+
 /** Applies the pending migrations in one transaction and returns their count. */
 export async function migrateDatabase(database: Database): Promise<number> {
+  await assertUtf8Encoding(database);
   const { error, results = [] } = await createMigrator(database).migrateToLatest();
   if (error) throw error;
   return results.length;
