@@ -15,7 +15,7 @@ import {
 import type { LanguageModel } from '../language-model/languageModel';
 import { findPlaceRow } from '../places/placeRepository';
 import type { PlaceRow } from '../places/placeTables';
-import { createStoryJob, generateStory, isStoryExpired } from '../stories/storyGeneration';
+import { createStoryJob, generateStory, isStoryCurrent } from '../stories/storyGeneration';
 import { findStoryRow } from '../stories/storyRepository';
 
 type GenerationOptions = {
@@ -72,7 +72,7 @@ async function generatePlaceStories(
     const job = createStoryJob(place, language, languageModel.name);
     if (!job) continue;
     const storedRow = await findStoryRow(database, job.key);
-    if (storedRow && !isStoryExpired(storedRow)) {
+    if (storedRow && isStoryCurrent(storedRow, job)) {
       summary.unchangedCount += 1;
     } else if (await skipUnusableOutput(generateStory(database, languageModel, job), summary)) {
       summary[storedRow ? 'updatedCount' : 'addedCount'] += 1;

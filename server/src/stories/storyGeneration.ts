@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Language } from '@contract/common';
@@ -11,6 +9,7 @@ import { selectSourceText } from './storySource';
 import type { StoryRow } from './storyTables';
 import { type StorySubject, writeStory } from './storyWriter';
 import type { Database } from '../database/database';
+import { hashContent } from '../importers/hashContent';
 import type { LanguageModel } from '../language-model/languageModel';
 import { getPlaceName } from '../places/placePresenter';
 import type { PlaceRow } from '../places/placeTables';
@@ -25,32 +24,34 @@ export function createStoryJob(
 ): StoryJob | undefined {
   const sourceText = selectSourceText(place, language);
   if (!sourceText) return undefined;
-  const sourceHash = hash('sha256', sourceText);
   return {
-    key: { place_id: place.id, lang: language, model: modelName, source_hash: sourceHash },
+    key: { place_id: place.id, lang: language, model: modelName },
     subject: { placeName: getPlaceName(place, language), sourceText },
   };
 }
 
-export function serializeStoryKey(key: StoryKey): string {
-  return [key.place_id, key.lang, key.source_hash, key.model].join(' ');
+export function getJobId({ key, subject }: StoryJob): string {
+  return [key.place_id, key.lang, hashContent(subject.sourceText), key.model].join(' ');
 }
 
-export function isStoryExpired(row: StoryRow): boolean {
-  return Date.now() - row.generated_at.getTime() >= STORY_CACHE_DAYS * millisecondsInDay;
+/** Returns whether `row` was told from the source text of `job` and has not expired. */
+export function isStoryCurrent(row: StoryRow, job: StoryJob): boolean {
+  const ageMs = Date.now() - row.generated_at.getTime();
+  return row.source_text === job.subject.sourceText && ageMs < STORY_CACHE_DAYS * millisecondsInDay;
 }
 
 /** Generates and stores the story, unless another process does so first. */
 export function generateStory(
   database: Database,
   languageModel: LanguageModel,
-  { key, subject }: StoryJob,
+  job: StoryJob,
 ): Promise<StoryRow> {
-  return withStoryLease(database, serializeStoryKey(key), async () => {
+  const { key, subject } = job;
+  return withStoryLease(database, getJobId(job), async () => {
     const storedRow = await findStoryRow(database, key);
-    if (storedRow && !isStoryExpired(storedRow)) return storedRow;
+    if (storedRow && isStoryCurrent(storedRow, job)) return storedRow;
     const paragraphs = await writeStory(languageModel, subject, key.lang);
-    const row = { ...key, paragraphs, generated_at: new Date() };
+    const row = { ...key, source_text: subject.sourceText, paragraphs, generated_at: new Date() };
     await saveStoryRow(database, row);
     return row;
   });

@@ -2,7 +2,7 @@ import type { StoryRow } from './storyTables';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
 
-export type StoryKey = Pick<StoryRow, 'place_id' | 'lang' | 'model' | 'source_hash'>;
+export type StoryKey = Pick<StoryRow, 'place_id' | 'lang' | 'model'>;
 
 export function findStoryRow(database: Database, key: StoryKey): Promise<StoryRow | undefined> {
   return database

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import pino from 'pino';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { createStoryJob, serializeStoryKey } from './storyGeneration';
+import { createStoryJob, getJobId } from './storyGeneration';
 import { createStoryRouter } from './storyRouter';
 import { createStoryService } from './storyService';
 import { createCompletionHandler, startModelServer } from '../../../dev/testing/server/modelServer';
@@ -65,6 +65,13 @@ async function storeOldStory(ageDays) {
     .execute();
 }
 
+function setSourceText(text) {
+  return database
+    .updateTable('places')
+    .set({ story_source: JSON.stringify({ en: text }) })
+    .execute();
+}
+
 describe('lookup', () => {
   test("returns the story with the place's sources", async () => {
     const { body } = await createServer().requestStory();
@@ -114,9 +121,22 @@ describe('storage', () => {
 
   test('regenerates a story whose source text changed', async () => {
     await storeOldStory(1);
-    const storySource = JSON.stringify({ en: 'The arena replaced a lake.' });
-    await database.updateTable('places').set({ story_source: storySource }).execute();
+    await setSourceText('The arena replaced a lake.');
     expect((await createServer().requestStory()).body.paragraphs).toEqual(PARAGRAPHS);
+  });
+
+  test('serves the earlier story when its source text has grown and the model fails', async () => {
+    await storeOldStory(1);
+    await setSourceText(`It had eighty gates.\n\n${place.story_source.en}`);
+    modelServer.setHandler((response) => response.sendStatus(500));
+    expect((await createServer().requestStory()).body.paragraphs).toEqual(['Old.']);
+  });
+
+  test('never serves a story whose source text was corrected', async () => {
+    await storeOldStory(1);
+    await setSourceText('The arena was built on a hill.');
+    modelServer.setHandler((response) => response.sendStatus(500));
+    expect((await createServer().requestStory()).status).toBe(502);
   });
 
   test("does not serve another model's story", async () => {
@@ -189,7 +209,7 @@ describe('concurrency', () => {
 
   test('takes over the lease of a killed process once it expires', async () => {
     const lease = {
-      story_key: serializeStoryKey(createStoryJob(place, 'en', 'first-model').key),
+      story_key: getJobId(createStoryJob(place, 'en', 'first-model')),
       owner_id: crypto.randomUUID(),
       expires_at: new Date(Date.now() + 500),
     };

@@ -7,17 +7,19 @@ import { createStoryId, type Story, type StoryRequest } from '@contract/stories'
 import {
   createStoryJob,
   generateStory,
-  isStoryExpired,
-  serializeStoryKey,
+  getJobId,
+  isStoryCurrent,
   type StoryJob,
 } from './storyGeneration';
 import { findStoryRow } from './storyRepository';
+import { hasSourceText } from './storySource';
 import type { StoryRow } from './storyTables';
 import type { Database } from '../database/database';
 import { createNotFoundError, HttpError } from '../http/httpError';
 import { INTERACTIVE_TIMEOUT_MS, type LanguageModel } from '../language-model/languageModel';
 import { summarizeError } from '../logging';
 import { findPlaceRow } from '../places/placeRepository';
+import type { PlaceRow } from '../places/placeTables';
 
 const RETRY_AFTER_SECONDS = 5;
 
@@ -37,17 +39,17 @@ export function createStoryService(
   const generations = new Map<string, Promise<StoryRow>>();
 
   function startOrJoinGeneration(job: StoryJob): Promise<StoryRow> {
-    const key = serializeStoryKey(job.key);
-    const runningGeneration = generations.get(key);
+    const jobId = getJobId(job);
+    const runningGeneration = generations.get(jobId);
     if (runningGeneration) return runningGeneration;
     const generation = generateStory(database, languageModel, job).finally(() =>
-      generations.delete(key),
+      generations.delete(jobId),
     );
     generation.catch((error: unknown) => {
       const reason = error instanceof HttpError ? error.message : summarizeError(error);
       logger.warn({ reason }, 'Failed to generate a story');
     });
-    generations.set(key, generation);
+    generations.set(jobId, generation);
     return generation;
   }
 
@@ -59,11 +61,15 @@ export function createStoryService(
     throw new HttpError(504, 'story_pending', message, RETRY_AFTER_SECONDS);
   }
 
-  async function getStoryRow(job: StoryJob): Promise<StoryRow> {
+  async function getStoryRow(place: PlaceRow, job: StoryJob): Promise<StoryRow> {
     const storedRow = await findStoryRow(database, job.key);
-    if (!storedRow) return waitForStoryRow(job);
-    if (!isStoryExpired(storedRow)) return storedRow;
-    return waitForStoryRow(job).catch(() => storedRow);
+    if (storedRow && isStoryCurrent(storedRow, job)) return storedRow;
+    try {
+      return await waitForStoryRow(job);
+    } catch (error) {
+      if (storedRow && hasSourceText(place, storedRow.source_text)) return storedRow;
+      throw error;
+    }
   }
 
   return {
@@ -72,7 +78,7 @@ export function createStoryService(
       if (!place) throw createNotFoundError('placeId', placeId, 'place');
       const job = createStoryJob(place, lang, languageModel.name);
       if (!job) throw createNotFoundError('placeId', placeId, 'place with a story');
-      const row = await getStoryRow(job);
+      const row = await getStoryRow(place, job);
       return {
         id: createStoryId(place.id, lang),
         placeId: place.id,

@@ -16,3 +16,9 @@ export function selectSourceText(place: PlaceRow, language: Language): string {
   const text = otherText.length > 2 * ownText.length ? otherText : ownText;
   return truncateAtSentence(text.trim(), MAX_SOURCE_LENGTH);
 }
+
+/** Returns whether `place` still has all of `sourceText`: true after an addition, not a correction. */
+export function hasSourceText(place: PlaceRow, sourceText: string): boolean {
+  const currentText = Object.values(place.story_source ?? {}).join('\n');
+  return sourceText.split('\n').every((paragraph) => currentText.includes(paragraph));
+}

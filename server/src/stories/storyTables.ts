@@ -5,8 +5,8 @@ export type StoryTables = {
     place_id: string;
     lang: Language;
     model: string;
-    /** The hash of the text that the story was told from. */
-    source_hash: string;
+    /** The text that the story was told from. */
+    source_text: string;
     paragraphs: string[];
     generated_at: Date;
   };

@@ -6,7 +6,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       place_id text collate "C" not null,
       lang text not null,
       model text not null,
-      source_hash text not null,
+      source_text text not null,
       paragraphs text[] not null,
       generated_at timestamptz not null,
       primary key (place_id, lang, model)
@@ -33,5 +33,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       text text not null
     );
     create index on reports (created_at);
+
+    create index on places (city_id, prominence) where is_listed and texts <> '{}';
   `.execute(database);
 }
