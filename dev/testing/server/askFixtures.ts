@@ -24,7 +24,14 @@ const PLACES: Record<string, Partial<PlaceRow>> = {
     prominence: 1000,
   },
   trevi: { ...AT_TREVI, name_en: 'Trevi Fountain', name_ar: 'نافورة تريفي', prominence: 900 },
-  forum: { name_en: 'Roman Forum' },
+  forum: {
+    name_en: 'Roman Forum',
+    texts: {
+      en: { description: 'The Vestal Virgins lived here, beside a park.' },
+      ar: { description: 'هنا عاشت كاهنات فيستا.' },
+    },
+  },
+  tower: { name_en: 'Rome TV Tower' },
   museum: { name_en: 'Egyptian Museum', place_type: 'museum', amenities: ['stepFree'] },
   mosque: { local_name: 'Moschea di Roma', place_type: 'place_of_worship' },
   church: { local_name: 'Chiesa di San Marco', place_type: 'place_of_worship' },

@@ -7,6 +7,8 @@ import { ANY_SIGHT } from './placeTopics';
 import type { PlaceFilter, QuestionIntent } from './questionIntent';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
+import { resolveDayHours } from '../opening-hours/dayHours';
+import { convertToLocalTime } from '../opening-hours/localTime';
 import { resolveSchedule } from '../opening-hours/schedule';
 import type { PlaceRow } from '../places/placeTables';
 import { getAmenityMask } from '../search/amenityMask';
@@ -75,9 +77,20 @@ async function findRankedRows(
   return rows;
 }
 
+function isClosedOnNamedDays(row: PlaceRow, { intent: { dayOffsets }, now }: PlaceSearch): boolean {
+  if (dayOffsets.length === 0) return false;
+  const { epochDay: today } = convertToLocalTime(now, row.time_zone);
+  return dayOffsets
+    .map((offset) => resolveDayHours(row, today + offset))
+    .every(({ ranges, isUnknown }) => ranges.length === 0 && !isUnknown);
+}
+
 /** Someone who looks around a position is about to go, so closed places move to the end. */
-function applyOpeningHours(rows: PlaceRow[], { intent, origin, now }: PlaceSearch): PlaceRow[] {
-  if (!intent.asksOpenNow && (!origin || intent.isAboutLater)) return rows;
+function applyOpeningHours(rows: PlaceRow[], search: PlaceSearch): PlaceRow[] {
+  const { intent, origin, now } = search;
+  if (!intent.asksOpenNow && (!origin || intent.isAboutLater)) {
+    return rows.filter((row) => !isClosedOnNamedDays(row, search));
+  }
   const statuses = rows.map((row) => getOpenState(resolveSchedule(row, now), now).status);
   function filterByStatus(...acceptedStatuses: OpenState['status'][]): PlaceRow[] {
     return rows.filter((_, index) => acceptedStatuses.includes(statuses[index]));

@@ -4,7 +4,7 @@ import type { CityRow } from '../cities/cityTables';
 import type { Database } from '../database/database';
 import { createDistinctiveTokenTest, removeStopWords } from '../mentions/commonWords';
 import { findPlaceMentions, isNotablePlace, type PlaceMention } from '../mentions/nameMatch';
-import { isTokenIn, type Token } from '../mentions/tokens';
+import { hasTokenIn, isTokenIn, type Token } from '../mentions/tokens';
 import type { PlaceRow } from '../places/placeTables';
 import { findPlaceRowsByWords } from '../search/placeLookup';
 import { findCorrections } from '../search/typoCorrection';
@@ -38,13 +38,15 @@ async function addCorrections(
 }
 
 /**
- * An ordinary place needs its whole name. A notable one may be shortened ("Trevi"), or consist of
- * keywords alone ("Egyptian Museum").
+ * An ordinary place needs its whole name. A notable one may be shortened ("Trevi", "TV tower"), or
+ * consist of keywords alone ("Egyptian Museum").
  */
 function isConvincingMention(mention: PlaceMention, isNameToken: TokenTest): boolean {
   const { place, tokens, coverage } = mention;
   if (tokens.some(isNameToken)) return coverage >= (isNotablePlace(place) ? 0.5 : 1);
-  return isNotablePlace(place) && coverage === 1 && tokens.length > 1;
+  if (!isNotablePlace(place)) return false;
+  if (coverage === 1) return tokens.length > 1;
+  return coverage > 0.5 && removeStopWords(tokens).length > 1 && !hasTokenIn(tokens, ALL_KEYWORDS);
 }
 
 /** "Roman food" is not short for the Roman Forum. */
@@ -92,8 +94,12 @@ export async function extractNamedPlaces(
     words: removeStopWords(tokens).flat(),
     limit: LOOKUP_LIMIT,
   });
+  // Some eatery's name is one letter from most words, so only notable places match a correction.
+  const allMentions = places.flatMap((place) =>
+    findPlaceMentions(isNotablePlace(place) ? tokens : questionTokens, [place]),
+  );
   const mentions = selectBestMentions(
-    findPlaceMentions(tokens, places).filter(
+    allMentions.filter(
       (mention) => isConvincingMention(mention, isNameToken) && !isFoodAdjective(mention, tokens),
     ),
   );

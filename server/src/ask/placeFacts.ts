@@ -14,6 +14,7 @@ import { getOtherLanguage } from '../text/localizedText';
 export const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 
 const MAX_FIELD_LENGTH = 240;
+const MAX_DESCRIPTION_LENGTH = 500;
 const MAX_BACKGROUND_LENGTH = 1200;
 const MAX_TIP_COUNT = 3;
 
@@ -46,8 +47,11 @@ export type PlaceFacts = {
 
 type FactContext = { language: Language; now: Date; userPosition?: Position; subject?: Position };
 
-export function shortenField(text: string | undefined): string | undefined {
-  return text ? truncateAtSentence(text, MAX_FIELD_LENGTH) : undefined;
+export function shortenField(
+  text: string | undefined,
+  maxLength = MAX_FIELD_LENGTH,
+): string | undefined {
+  return text ? truncateAtSentence(text, maxLength) : undefined;
 }
 
 function omitIfEmpty<Item>(items: Item[]): Item[] | undefined {
@@ -97,7 +101,7 @@ export function createPlaceFacts(
     hours: formatWeeklyHours(schedule) ?? shortenField(text.hoursText),
     metersFromUser: calculateRoundedDistance(userPosition, row),
     metersFromSubject: calculateRoundedDistance(subject, row),
-    description: shortenField(text.description),
+    description: shortenField(text.description, MAX_DESCRIPTION_LENGTH),
     fee: shortenField(text.feeText),
     food: omitIfEmpty([...row.cuisines, ...row.diets]),
     amenities: omitIfEmpty(row.amenities.filter((name) => !row.nearby_amenities.includes(name))),
@@ -110,7 +114,6 @@ export function createPlaceFacts(
     address: row.address ?? undefined,
     bestTime: shortenField(text.bestTime),
     tips: text.tips?.slice(0, MAX_TIP_COUNT).flatMap((tip) => shortenField(tip) ?? []),
-    background:
-      truncateAtSentence(selectSourceText(row, language), MAX_BACKGROUND_LENGTH) || undefined,
+    background: shortenField(selectSourceText(row, language), MAX_BACKGROUND_LENGTH),
   };
 }

@@ -36,7 +36,10 @@ export const FOOD_TOPICS = [
   restrictToCoffeeShops(
     defineTopic('#breakfast #brunch #cafe', 'breakfast brunch فطور افطار افطر نفطر'),
   ),
-  defineTopic('#bar #pub #biergarten', 'bar pub beer wine cocktail nightlife بار حانة حانات'),
+  defineTopic(
+    '#bar #pub #biergarten',
+    'bar pub beer wine cocktail drinks nightlife بار حانة حانات',
+  ),
   defineTopic('#cream gelateria', 'gelato gelateria cream icecream ايس ايسكريم بوظة مثلجات جيلاتو'),
   defineTopic(
     '#cake #dessert #pastry #bakery #cream',

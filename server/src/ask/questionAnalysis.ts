@@ -33,6 +33,8 @@ export type QuestionAnalysis = {
   earlierPlaces: PlaceRow[];
   /** Words that are neither keywords nor names, such as `currywurst`. */
   unknownWords: string[];
+  /** The words of the question without names of places and stop words. */
+  contentTokens: Token[];
 };
 
 /** "Any vegan ones?" and "what about tomorrow?" only refine the question before them. */
@@ -74,7 +76,8 @@ export async function analyzeQuestion(
   const intent = readIntent(otherTokens, currentWeekday);
   const subjects = carriedPlace ? [...namedPlaces, carriedPlace] : namedPlaces;
   const unknownWords = otherTokens.filter(createNameTokenTest(city)).flat();
-  const analysis = { intent, subjects, earlierPlaces, unknownWords };
+  const contentTokens = removeStopWords(otherTokens);
+  const analysis = { intent, subjects, earlierPlaces, unknownWords, contentTokens };
   if (subjects.length === 0 && intent.refersToEarlierPlace) {
     return { ...analysis, subjects: earlierPlaces.slice(0, 1) };
   }

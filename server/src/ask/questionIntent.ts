@@ -35,6 +35,8 @@ export type QuestionIntent = {
 /** Folded phrases that mean something other than their words, each with a keyword that says it. */
 const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/\b((is|are) there|there (is|are)|walk (to|from))\b|هل هناك/g, ''],
+  [/\b(get|have|grab|for) drink\b(?! water)/g, 'drinks'],
+  [/\bto tip\b|\b(i|we) tip\b/g, 'tipping'],
   [/\b(get|getting) around\b/g, 'transport'],
   [/\b(close (to|by)|(next|closest|nearest) to|walking distance)\b/g, 'near'],
   [/\b(near|around) (me|us)\b/g, 'here'],

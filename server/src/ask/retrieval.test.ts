@@ -77,6 +77,10 @@ describe('kind of place', () => {
     ['What should I see?', 'colosseum'],
     ['ماذا أزور في روما؟', 'colosseum'],
     ['What is around me?', 'trevi'],
+    ['Where can I get a drink?', 'bar'],
+    ['Where did the Vestal Virgins live?', 'forum'],
+    ['أين عاشت الكاهنات؟', 'forum'],
+    ['The park of the Vestals', 'forum'],
   ])('%s retrieves %s first', async (question, expectedId) => {
     expect((await getPlaceIds('match', question))[0]).toBe(expectedId);
   });
@@ -97,6 +101,8 @@ describe('named places', () => {
     ['Colosseo or Trevi?', ['colosseum', 'trevi']],
     ['When does the Egyptian Museum close?', ['museum']],
     ['Is Da Remo any good?', ['pizzeria']],
+    ['Is the TV tower open?', ['tower']],
+    ['Who was Zenobio?', []],
     ['Coffee in Rome', []],
     ['Best Roman food', []],
   ])('%s names %j', async (question, expectedIds) => {
@@ -129,6 +135,13 @@ describe('time and position', () => {
 
   test('keeps a place that is closed now when asked about later', async () => {
     expect((await getPlaceIds('match', 'coffee open tonight'))[0]).toBe('closed-cafe');
+  });
+
+  test('leaves out a place that is closed on the day in question', async () => {
+    const gallery = { id: 'gallery', place_type: 'gallery', opening_hours: 'Tu-Su 10:00-18:00' };
+    await insertPlace(database, { ...gallery, prominence: 100 });
+    expect(await getPlaceIds('match', 'Art on Monday')).not.toContain('gallery');
+    expect(await getPlaceIds('match', 'Art on Tuesday')).toContain('gallery');
   });
 
   test('ranks by prominence for a user who is far from the city', async () => {
@@ -199,5 +212,9 @@ describe('walks, events and advice', () => {
     ['Who was Romulus?', 'Romulus founded the city.'],
   ])('%s retrieves its advice first', async (question, expectedParagraph) => {
     expect((await getModelInput(question)).advice[0]).toBe(expectedParagraph);
+  });
+
+  test("sends only the page's first paragraph when none is relevant", async () => {
+    expect((await getModelInput('coffee near me')).advice).toEqual(['Romulus founded the city.']);
   });
 });

@@ -3,9 +3,10 @@ import { TZDate } from '@date-fns/tz';
 import type { AskRequest } from '@contract/ask';
 
 import { selectAdvice } from './cityAdvice';
+import { findDescribedPlaces } from './describedPlaces';
 import { findMatchingPlaces } from './matchingPlaces';
 import { analyzeQuestion } from './questionAnalysis';
-import { isOpenEnded, selectFilters, selectOrigin } from './searchPlan';
+import { createDescriptionQuery, isOpenEnded, selectFilters, selectOrigin } from './searchPlan';
 import { findRelevantEvents, findRelevantWalks } from './walksAndEvents';
 import { findCityPage } from '../cities/cityRepository';
 import type { CityRow } from '../cities/cityTables';
@@ -50,7 +51,8 @@ export async function retrieveCandidates(
   const { intent } = analysis;
   const tokens = removeStopWords(tokenizeText(request.text));
   const search = { cityId: city.id, intent, origin: selectOrigin(analysis, request, city), now };
-  const [matches, walkRows, eventRows] = await Promise.all([
+  const [describedPlaces, matches, walkRows, eventRows] = await Promise.all([
+    findDescribedPlaces(database, city.id, createDescriptionQuery(analysis)),
     findMatchingPlaces(database, search, selectFilters(analysis)),
     intent.asksForWalks || isOpenEnded(analysis)
       ? findRelevantWalks(database, city.id, tokens)
@@ -72,6 +74,7 @@ export async function retrieveCandidates(
   return {
     places: listDistinctPlaces([
       ['subject', analysis.subjects],
+      ['match', describedPlaces],
       ['match', matches],
       ['earlierAnswer', analysis.earlierPlaces],
       ['walkOrEvent', walks.flatMap(({ stops }) => stops.slice(0, 1))],

@@ -2,6 +2,7 @@ import type { AskRequest } from '@contract/ask';
 import type { Position } from '@contract/common';
 import { calculateDistanceMeters } from '@contract/distance';
 
+import type { DescriptionQuery } from './describedPlaces';
 import { MAX_DISTANCE_METERS } from './matchingPlaces';
 import { ANY_PLACE, ANY_SIGHT } from './placeTopics';
 import type { QuestionAnalysis } from './questionAnalysis';
@@ -39,6 +40,16 @@ export function selectFilters(analysis: QuestionAnalysis): PlaceFilter[] {
   const topic = { terms, keywords: new Set(words) };
   const topics = isOpenEnded(analysis) ? [topic] : [topic, ...filters[0].topics];
   return [{ ...filters[0], topics }, ...filters];
+}
+
+/** Where keywords find places too, only a description that has every word ranks above those. */
+export function createDescriptionQuery(analysis: QuestionAnalysis): DescriptionQuery {
+  const { contentTokens: tokens, unknownWords, subjects, intent } = analysis;
+  return {
+    tokens,
+    minTokenCount: isOpenEnded(analysis) ? Math.ceil(tokens.length / 2) : tokens.length,
+    unknownWords: subjects.length > 0 || intent.asksNearby ? [] : unknownWords,
+  };
 }
 
 /** Someone who plans a trip from home gets the city's best places, not the nearest to home. */
