@@ -29,10 +29,16 @@ for await (const city of readGeoNames()) {
 }
 await loadGazetteer(database, { cities });
 
-test('loads a city under its GeoNames ID, with no untagged Arabic name', async () => {
+test.each([
+  ['Dubai its only name in the Arabic alphabet', '292223', 'دبي'],
+  ['Rome none of its several', '3169070', null],
+])('gives %s', async (_name, cityId, expectedName) => {
+  expect((await findCityRow(database, cityId))?.name_ar).toBe(expectedName);
+});
+
+test('loads a city under its GeoNames ID', async () => {
   expect(await findCityRow(database, '3169070')).toMatchObject({
     name: 'Rome',
-    name_ar: null,
     alternate_names: expect.arrayContaining(['Roma', 'روما']),
     country_code: 'IT',
     time_zone: 'Europe/Rome',

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { findGazetteerArabicName } from './cityNames';
 import { type GazetteerCity, readGeoNames } from './geoNames';
 import type { Database } from '../../database/database';
 import { indexCityNames } from '../../search/nameIndex';
@@ -24,7 +25,8 @@ export function loadGazetteer(
     let cityCount = 0;
     for await (const batch of splitIntoBatches(cities)) {
       const cityIds = batch.map(({ id }) => id);
-      await upsertRows(transaction, 'cities', ['id'], batch);
+      const rows = batch.map((city) => ({ ...city, name_ar: findGazetteerArabicName(city) }));
+      await upsertRows(transaction, 'cities', ['id'], rows);
       await indexCityNames(transaction, cityIds);
       cityCount += batch.length;
       if (cityCount % PROGRESS_INTERVAL === 0)
