@@ -8,7 +8,7 @@ import type { BoundingBox } from '@contract/search';
 type Tagged = { id: number; tags?: Record<string, string> };
 export type TestNode = Tagged & { lat: number; lng: number };
 export type TestWay = Tagged & { nodeIds: number[] };
-export type TestRelation = Tagged & { wayIds: number[] };
+type TestRelation = Tagged & { wayIds: number[] };
 
 export type TestExtract = {
   headerBox?: BoundingBox;

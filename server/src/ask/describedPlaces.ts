@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { getWordForms } from './relevance';
+import { getWordForms, sortByRelevance } from './relevance';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
 import { countTokensIn, type Token } from '../mentions/tokens';
@@ -17,25 +17,26 @@ export type DescriptionQuery = {
   unknownWords: string[];
 };
 
-/** Of the city's most prominent places, returns those whose description has most of `tokens`. */
+/** Returns the city's prominent places whose name and description have the most of `tokens`. */
 export async function findDescribedPlaces(
   database: Database,
   cityId: string,
   { tokens, minTokenCount, unknownWords }: DescriptionQuery,
 ): Promise<PlaceRow[]> {
   if (unknownWords.length === 0) return [];
-  const { rows } = await sql<{ id: string; text: string }>`
-    select id, concat_ws(' ', texts #>> '{en,description}', texts #>> '{ar,description}') as text
+  const { rows } = await sql<{ id: string; name: string; description: string }>`
+    select id, concat_ws(' ', local_name, name_en, name_ar) as name,
+      concat_ws(' ', texts #>> '{en,description}', texts #>> '{ar,description}') as description
     from places where city_id = ${cityId} and is_listed and texts <> '{}'
     order by prominence desc limit ${sql.lit(SEARCHED_PLACE_COUNT)} ${PREPARED}
   `.execute(database);
   const matches = rows
-    .map(({ id, text }) => ({ id, wordForms: getWordForms(text) }))
+    .map((row) => ({ ...row, wordForms: getWordForms(`${row.name} ${row.description}`) }))
     .filter(({ wordForms }) => unknownWords.some((word) => wordForms.has(word)))
-    .map(({ id, wordForms }) => ({ id, tokenCount: countTokensIn(tokens, wordForms) }));
+    .map((row) => ({ ...row, tokenCount: countTokensIn(tokens, row.wordForms) }));
   const bestTokenCount = Math.max(minTokenCount, ...matches.map(({ tokenCount }) => tokenCount));
-  const ids = matches
-    .filter(({ tokenCount }) => tokenCount === bestTokenCount)
+  const bestMatches = matches.filter(({ tokenCount }) => tokenCount === bestTokenCount);
+  const ids = sortByRelevance(bestMatches, tokens, ({ name }) => name)
     .slice(0, MAX_MATCH_COUNT)
     .map(({ id }) => id);
   const rowsById = await findPlaceRows(database, ids);

@@ -11,7 +11,7 @@ import { getPlaceName } from '../places/placePresenter';
 import { selectSourceText } from '../stories/storySource';
 import { getOtherLanguage } from '../text/localizedText';
 
-export const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 
 const MAX_FIELD_LENGTH = 240;
 const MAX_DESCRIPTION_LENGTH = 500;

@@ -2,7 +2,7 @@ import { createWordSet, isTokenIn, type Token } from './tokens';
 import type { CityRow } from '../cities/cityTables';
 
 /** Words of everyday questions and signs, which identify nothing. */
-export const STOP_WORDS = createWordSet(`
+const STOP_WORDS = createWordSet(`
   i im me my we us our you your it its they them their this that these those there here one ones
   is are was were be been do does did can could should would will may must have has had
   what whats where wheres when which who why how much many long far any some all anything something

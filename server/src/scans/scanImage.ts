@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { createInvalidInputError } from '../http/httpError';
 
-export const MAX_PIXEL_COUNT = 25_000_000;
+const MAX_PIXEL_COUNT = 25_000_000;
 const MAX_SIDE_PIXELS = 1600;
 
 /** The first 12 bytes of a JPEG, PNG or WebP file, in hex. No other decoder ever sees an upload. */

@@ -19,7 +19,7 @@ const CITY_COLUMNS = [
   'time_zone',
 ] as const;
 
-export type LocatedCity = Pick<CityRow, (typeof CITY_COLUMNS)[number]>;
+type LocatedCity = Pick<CityRow, (typeof CITY_COLUMNS)[number]>;
 
 /** Returns the city that a traveller at `position` would name. */
 export type CityLocator = (position: Position) => Promise<LocatedCity>;
@@ -69,8 +69,8 @@ function calculateRelativeDistance(city: LocatedCity, position: Position): numbe
   return calculateDistanceMeters(city, position) / radiusMeters;
 }
 
-/** Time zone boundaries stand in for country borders, which the gazetteer lacks. */
-function filterDomestic(candidates: LocatedCity[], position: Position): LocatedCity[] {
+/** Time zone boundaries approximate country borders, which the gazetteer lacks. */
+function filterDomesticCities(candidates: LocatedCity[], position: Position): LocatedCity[] {
   if (candidates.every((city) => city.time_zone === candidates[0].time_zone)) return candidates;
   const timeZone = findTimeZone(position);
   const domesticCities = candidates.filter((city) => city.time_zone === timeZone);
@@ -79,7 +79,7 @@ function filterDomestic(candidates: LocatedCity[], position: Position): LocatedC
 }
 
 function selectCity(candidates: LocatedCity[], position: Position): LocatedCity {
-  const [nearest, ...others] = filterDomestic(candidates, position)
+  const [nearest, ...others] = filterDomesticCities(candidates, position)
     .map((city) => ({ city, relativeDistance: calculateRelativeDistance(city, position) }))
     .sort((first, second) => first.relativeDistance - second.relativeDistance);
   let selectedCity = nearest.city;

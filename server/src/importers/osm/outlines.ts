@@ -5,7 +5,7 @@ import { GROUP_FIELDS, listGroups, type PrimitiveBlock, type Tags } from './pbf/
 import { listMemberIds, listWayNodeIds, visitShapes } from './pbf/shapes';
 
 /** The nodes of a way or relation whose position is needed. */
-export type Outline = {
+type Outline = {
   /** The type's initial and the ID, such as `w518071791`. */
   elementId: string;
   facility?: Facility;

@@ -22,7 +22,11 @@ export const MAX_PROMINENCE = 1000;
 const DEFAULT_PROMINENCE = { eatery: 250, sight: 400 };
 
 /** Added for each source that covers a place, besides the source of its base prominence. */
-const COVERAGE_BONUSES: Partial<Record<SourceKind, number>> = { wikivoyage: 80, wikipedia: 50 };
+const COVERAGE_BONUSES: Partial<Record<SourceKind, number>> = {
+  osm: 80,
+  wikivoyage: 80,
+  wikipedia: 50,
+};
 
 function findValue<Field extends keyof PlaceRecord>(
   records: PlaceRecord[],

@@ -63,7 +63,7 @@ export function isEatery({ category }: Pick<PlaceRecord, 'category'>): boolean {
 }
 
 /** Compares by code unit, so that the order is the same in every locale. */
-export function compareStrings(first: string, second: string): number {
+function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 

@@ -22,7 +22,7 @@ const SHORTLIST_LENGTH = 14;
 /** The least distance between two stops. A wider one is tried when the walk is too short. */
 const STOP_SPACINGS_METERS = [100, 250, 400];
 
-function spreadPlaces(places: PlaceRow[], theme: WalkTheme, spacingMeters: number): PlaceRow[] {
+function filterBySpacing(places: PlaceRow[], theme: WalkTheme, spacingMeters: number): PlaceRow[] {
   const shortlist: PlaceRow[] = [];
   for (const place of places) {
     const isApart = shortlist.every(
@@ -62,7 +62,7 @@ function selectShortlist(
     .map((center) =>
       candidates.filter((place) => calculateDistanceMeters(center, place) <= AREA_RADIUS_METERS),
     )
-    .map((places) => spreadPlaces(places, theme, spacingMeters))
+    .map((places) => filterBySpacing(places, theme, spacingMeters))
     .filter((places) => places.length >= MIN_GENERATED_STOP_COUNT)
     .reduce((best, places) => (scorePlaces(places) > scorePlaces(best) ? places : best), []);
 }
@@ -85,7 +85,7 @@ function findShortestOrder(indexes: number[], matrix: LegMatrix): number[] | und
 }
 
 /** Adds places in order of prominence, from `firstIndex` on, while the walk keeps to its limits. */
-function growWalk(
+function selectStopsGreedily(
   shortlist: PlaceRow[],
   { theme, matrix, firstIndex }: { theme: WalkTheme; matrix: LegMatrix; firstIndex: number },
 ): PlaceRow[] {
@@ -112,9 +112,9 @@ export async function selectStops(
     const shortlist = selectShortlist(candidates, theme, spacingMeters);
     if (shortlist.length === 0) break;
     const matrix = await routePlanner.findLegMatrix({ positions: shortlist, stepFree: false });
-    // The most prominent place may be cut off from the others, so each is tried as the first.
+    // The most prominent place may be unreachable from the others, so each is tried as the first.
     for (const firstIndex of shortlist.keys()) {
-      const stops = growWalk(shortlist, { theme, matrix, firstIndex });
+      const stops = selectStopsGreedily(shortlist, { theme, matrix, firstIndex });
       if (stops.length < MIN_GENERATED_STOP_COUNT) continue;
       const { total_meters } = await measureWalk(routePlanner, stops);
       if (total_meters >= MIN_WALK_METERS && total_meters <= MAX_WALK_METERS) return stops;
