@@ -32,6 +32,12 @@ const WEEKDAY_ITEM_SOURCE = `(?:${WEEKDAY_SOURCE}(?:-${WEEKDAY_SOURCE})?|PH|SH)`
 export const WEEKDAY_LIST_SOURCE = `${WEEKDAY_ITEM_SOURCE}(?:,${WEEKDAY_ITEM_SOURCE})*`;
 const WEEKLY_SELECTOR_PATTERN = new RegExp(`^(?:${WEEKDAY_LIST_SOURCE})?$`);
 
+/** Matches the first rule of `Mo-Fr 08:00-19:00 Sa 09:00-13:00`. */
+const UNTERMINATED_RULE_PATTERN = new RegExp(
+  String.raw`${WEEKDAY_LIST_SOURCE} [\d:,-]+\d(?= ${WEEKDAY_LIST_SOURCE} (?:\d|off|closed))`,
+  'g',
+);
+
 /** Matches `9-5` and `10:00-6:00`, which can mean either the afternoon or the next morning. */
 const TWELVE_HOUR_SPAN_PATTERN =
   /(?<![\d:.])(0?\d|1[0-2])(?:[:.]\d\d)? ?[-–] ?([1-9])(?:[:.]\d\d)?(?![\d:.\]]| ?[ap]\.?m)/gi;
@@ -84,7 +90,7 @@ function readRules(value: string): Rule[] {
 
 const rulesByValue = new LRUCache<string, Rule[]>({
   max: MAX_CACHED_VALUE_COUNT,
-  memoMethod: readRules,
+  memoMethod: (value) => readRules(value.replace(UNTERMINATED_RULE_PATTERN, '$&;')),
 });
 
 /** Returns the rules of an `opening_hours` value, or none if it is unreadable. */
