@@ -4,9 +4,8 @@ import type { Language } from '@contract/common';
 import { type AnswerOutput, answerOutputSchema, parseAnswerOutput } from './answerOutput';
 import { ANSWER_INSTRUCTIONS, type AnswerInput, createAnswerInput } from './answerPrompt';
 import { retrieveCandidates } from './retrieval';
-import { findCityRow } from '../cities/cityRepository';
+import { requireCityRow } from '../cities/cityRepository';
 import type { Database } from '../database/database';
-import { createNotFoundError } from '../http/httpError';
 import { getRemainingTimeMs, type LanguageModel } from '../language-model/languageModel';
 import { hasModelErrorCode } from '../language-model/languageModelError';
 import { loadPlaceSummaries } from '../places/placePresenter';
@@ -49,8 +48,7 @@ export async function answerQuestion(
   request: AskRequest,
 ): Promise<Answer> {
   const now = new Date();
-  const city = await findCityRow(database, request.city);
-  if (!city) throw createNotFoundError('city', request.city, 'city');
+  const city = await requireCityRow(database, request.city, 'city');
   const candidates = await retrieveCandidates(database, city, request, now);
   const input = createAnswerInput(request, city, candidates, now);
   const output = await requestAnswer(languageModel, input, getRemainingTimeMs(now));

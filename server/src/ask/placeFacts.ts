@@ -7,9 +7,8 @@ import { MAX_DISTANCE_METERS } from './matchingPlaces';
 import type { CandidatePlace } from './retrieval';
 import { truncateAtSentence } from '../language-model/sentences';
 import { resolveSchedule } from '../opening-hours/schedule';
-import { getPlaceName } from '../places/placePresenter';
+import { getPlaceName, getPlaceText } from '../places/placePresenter';
 import { selectSourceText } from '../stories/storySource';
-import { getOtherLanguage } from '../text/localizedText';
 
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 
@@ -87,7 +86,7 @@ export function createPlaceFacts(
   const schedule = resolveSchedule(row, now);
   const openState = getOpenState(schedule, now);
   const change = 'nextChange' in openState ? (openState.nextChange ?? undefined) : undefined;
-  const text = { ...row.texts[getOtherLanguage(language)], ...row.texts[language] };
+  const text = getPlaceText(row, language);
   const facts: PlaceFacts = {
     id: row.id,
     relation,

@@ -6,6 +6,7 @@ import type { Language } from '@contract/common';
 import type { CityRow } from './cityTables';
 import type { Database } from '../database/database';
 import { PREPARED } from '../database/preparedStatements';
+import { createNotFoundError } from '../http/httpError';
 import { SOURCE_KINDS } from '../sourceKinds';
 
 export const CITY_SUMMARY_COLUMNS = [
@@ -23,6 +24,17 @@ export type CitySummaryRow = Pick<CityRow, (typeof CITY_SUMMARY_COLUMNS)[number]
 
 export function findCityRow(database: Database, id: string): Promise<CityRow | undefined> {
   return database.selectFrom('cities').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Throws an error that names `parameterName` if no city has `id`. */
+export async function requireCityRow(
+  database: Database,
+  id: string,
+  parameterName: string,
+): Promise<CityRow> {
+  const city = await findCityRow(database, id);
+  if (!city) throw createNotFoundError(parameterName, id, 'city');
+  return city;
 }
 
 export function findCitySummaryRows(database: Database, ids: string[]): Promise<CitySummaryRow[]> {

@@ -4,7 +4,7 @@ import { generateArabicCityName, generateArabicCityPage } from './cityContent';
 import { generatePlaceContent } from './placeContent';
 import type { GenerationDependencies } from './storedCompletions';
 import { skipUnusableOutput } from './unusableOutput';
-import { findCityRow } from '../cities/cityRepository';
+import { requireCityRow } from '../cities/cityRepository';
 import type { CityRow } from '../cities/cityTables';
 import type { Database } from '../database/database';
 import {
@@ -42,9 +42,7 @@ async function listCities(database: Database, cityId?: string): Promise<CityRow[
       .orderBy('place_count', 'desc')
       .execute();
   }
-  const city = await findCityRow(database, cityId);
-  if (!city) throw new Error(`--city: no city has the ID ${cityId}`);
-  return [city];
+  return [await requireCityRow(database, cityId, '--city')];
 }
 
 function listProminentPlaces(

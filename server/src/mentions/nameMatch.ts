@@ -1,4 +1,5 @@
 import { ARTICLES, type Token } from './tokens';
+import { listPlaceNames } from '../places/placePresenter';
 import type { PlaceRow } from '../places/placeTables';
 import { MIN_NOTABLE_PROMINENCE } from '../search/scopes';
 import { listSpellings } from '../text/foldText';
@@ -33,13 +34,9 @@ export function findNameMatches(tokens: Token[], names: string[]): NameMatch[] {
 }
 
 export function findPlaceMentions(tokens: Token[], places: PlaceRow[]): PlaceMention[] {
-  return places.flatMap((place) => {
-    const names = [place.local_name, place.name_en ?? '', place.name_ar ?? ''];
-    return findNameMatches(tokens, [...names, ...place.alternate_names]).map((match) => ({
-      ...match,
-      place,
-    }));
-  });
+  return places.flatMap((place) =>
+    findNameMatches(tokens, listPlaceNames(place)).map((match) => ({ ...match, place })),
+  );
 }
 
 export function isNotablePlace(place: Pick<PlaceRow, 'prominence'>): boolean {

@@ -2,7 +2,7 @@ import type { Language } from '@contract/common';
 import type { Place, PlaceSummary } from '@contract/places';
 
 import { findAliases } from './placeRepository';
-import type { PlaceRow } from './placeTables';
+import type { PlaceRow, PlaceText } from './placeTables';
 import { getCityName } from '../cities/cityPresenter';
 import { findCitySummaryRows } from '../cities/cityRepository';
 import type { Database } from '../database/database';
@@ -22,6 +22,17 @@ export function getPlaceName(row: PlaceNames, language: Language): string {
   const englishName = row.name_en ?? row.local_name;
   if (language === 'en') return englishName;
   return [row.name_ar ?? '', row.local_name].find(hasArabicLetter) ?? englishName;
+}
+
+export function listPlaceNames(row: PlaceNames & Pick<PlaceRow, 'alternate_names'>): string[] {
+  return [row.local_name, row.name_en, row.name_ar, ...row.alternate_names].filter(
+    (name) => name !== null,
+  );
+}
+
+/** A text field that `language` lacks is given in the other language. */
+export function getPlaceText(row: PlaceRow, language: Language): PlaceText {
+  return { ...row.texts[getOtherLanguage(language)], ...row.texts[language] };
 }
 
 export function createPlaceSummary(
@@ -56,7 +67,6 @@ export async function loadPlaceSummaries(
   return rows.map((row) => createPlaceSummary(row, cityNames[row.city_id], language));
 }
 
-/** A text field that `language` lacks is given in the other language. */
 export async function loadPlaces(
   database: Database,
   rows: PlaceRow[],
@@ -77,7 +87,7 @@ export async function loadPlaces(
   return rows.map((row, index) => {
     const summary = summaries[index];
     const schedule = resolveSchedule(row, now);
-    const text = { ...row.texts[getOtherLanguage(language)], ...row.texts[language] };
+    const text = getPlaceText(row, language);
     return {
       kind: 'place',
       ...summary,

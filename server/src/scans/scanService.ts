@@ -5,9 +5,8 @@ import { prepareScanImage } from './scanImage';
 import { findScanLinks, NEARBY_RADIUS_METERS, type ScanContext } from './scanLinks';
 import { readScan, type ScanInput } from './scanReader';
 import { getCityName } from '../cities/cityPresenter';
-import { findCityRow } from '../cities/cityRepository';
+import { requireCityRow } from '../cities/cityRepository';
 import type { Database } from '../database/database';
-import { createNotFoundError } from '../http/httpError';
 import { getRemainingTimeMs, type LanguageModel } from '../language-model/languageModel';
 import { LANGUAGE_NAMES } from '../language-model/outputLanguage';
 import { truncateAtSentence } from '../language-model/sentences';
@@ -29,8 +28,7 @@ async function loadScanContext(
   const nearbyPlaces = position ? await findPlaceRowsNear(database, position, NEARBY_LOOKUP) : [];
   const id = nearbyPlaces.at(0)?.city_id ?? cityId;
   if (!id) return { position, nearbyPlaces };
-  const city = await findCityRow(database, id);
-  if (!city) throw createNotFoundError('cityId', id, 'city');
+  const city = await requireCityRow(database, id, 'cityId');
   return { city, position, nearbyPlaces };
 }
 

@@ -30,10 +30,19 @@ function getWorldScopes(text: SearchText, cityIds: string[]): string[] {
   return isTagQuery(text) ? [] : PROMINENT_SCOPES;
 }
 
+/** Namesakes in one country look the same in a list. */
+function hasEarlierNamesake(city: CityMatch, cities: CityMatch[]): boolean {
+  return cities
+    .slice(0, cities.indexOf(city))
+    .some(({ name, country_code }) => name === city.name && country_code === city.country_code);
+}
+
 /** Beside matching places, a city without any is listed only if it is large or fully named. */
 function filterCities({ text, cities, places }: NameMatches): CityMatch[] {
   return cities.filter((city) => {
-    if (city.place_count > 0 || places.length === 0) return true;
+    if (city.place_count > 0) return true;
+    if (hasEarlierNamesake(city, cities)) return false;
+    if (places.length === 0) return true;
     return !isTagQuery(text) && (city.is_whole_name || city.population >= MIN_MAJOR_POPULATION);
   });
 }

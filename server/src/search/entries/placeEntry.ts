@@ -1,3 +1,4 @@
+import { listPlaceNames } from '../../places/placePresenter';
 import type { PlaceRow } from '../../places/placeTables';
 import { listSpellings, splitSearchWords } from '../../text/foldText';
 import { getAmenityMask } from '../amenityMask';
@@ -37,8 +38,7 @@ function listTags({ category, place_type, cuisines, diets }: IndexedPlace): stri
 }
 
 export function createPlaceEntry(place: IndexedPlace): PlaceEntry {
-  const names = [place.local_name, place.name_en, place.name_ar, ...place.alternate_names];
-  const spellings = [...new Set(names.flatMap((name) => (name ? listSpellings(name) : [])))];
+  const spellings = [...new Set(listPlaceNames(place).flatMap(listSpellings))];
   const words = new Set([...spellings.flatMap((name) => name.split(' ')), ...listTags(place)]);
   const scopes = [place.city_id, getWorldScope(place.prominence)];
   return {

@@ -191,8 +191,20 @@ describe('city names', () => {
     expect((await suggestCityIds(q))[0]).toBe(ROME.id);
   });
 
+  test('suggests only the largest of the namesakes in one country that have no places', async () => {
+    await insertCity(database, { id: 'large', name: 'Marino', population: 40_000 });
+    await insertCity(database, { id: 'small', name: 'Marino', population: 900 });
+
+    expect(await suggestCityIds('marino')).toEqual(['large']);
+  });
+
   test('ranks a city with places above a larger namesake without', async () => {
-    await insertCity(database, { id: 'large', name: 'Tripoli', population: 1_100_000 });
+    await insertCity(database, {
+      id: 'large',
+      name: 'Tripoli',
+      country_code: 'LY',
+      population: 1_100_000,
+    });
     await insertCity(database, { id: 'small', name: 'Tripoli', population: 20_000 });
     await insertPlace(database, { city_id: 'small' });
 
@@ -221,7 +233,12 @@ describe('city names', () => {
       population: 60_000,
       feature_code: 'PPLX',
     });
-    await insertCity(database, { id: 'town', name: 'Chelsea', population: 30_000 });
+    await insertCity(database, {
+      id: 'town',
+      name: 'Chelsea',
+      country_code: 'US',
+      population: 30_000,
+    });
 
     expect(await suggestCityIds('chelsea')).toEqual(['town', 'district']);
   });

@@ -4,7 +4,7 @@ import type { PlaceCategory } from '@contract/places';
 
 import { MIN_GENERATED_STOP_COUNT, selectStops } from './stopSelection';
 import { describeWalk, WALK_THEMES, type WalkTheme } from './walkThemes';
-import { findCityRow } from '../../cities/cityRepository';
+import { requireCityRow } from '../../cities/cityRepository';
 import type { CityRow } from '../../cities/cityTables';
 import type { Database } from '../../database/database';
 import {
@@ -29,11 +29,7 @@ type GenerationDependencies = {
 const CANDIDATE_COUNT = 80;
 
 async function listCities(database: Database, cityId?: string): Promise<CityRow[]> {
-  if (cityId !== undefined) {
-    const city = await findCityRow(database, cityId);
-    if (!city) throw new Error(`--city: no city has the ID ${cityId}`);
-    return [city];
-  }
+  if (cityId !== undefined) return [await requireCityRow(database, cityId, '--city')];
   return database
     .selectFrom('cities')
     .selectAll()
