@@ -16,6 +16,7 @@ textarea:focus {
 /* A phone mirrors these under a right-to-left layout; a browser does not. */
 html[dir='rtl'] :is([dir='auto'], [dir='ltr']) {
   direction: rtl !important;
+  unicode-bidi: plaintext;
 }
 
 html[dir='rtl'] :is(.text-left, input, textarea) {
@@ -38,7 +39,11 @@ html[dir='rtl']
 }
 
 html[dir='rtl'] [data-testid='button-icon-container'] {
-  margin: 0 16px 0 -16px;
+  margin: 0 12px 0 0;
+}
+
+html[dir='rtl'] [data-testid='button-icon-container'] + [data-testid='button-text'] {
+  margin-right: 8px;
 }
 
 /* On a phone, a multiline input grows with its text. */
@@ -54,4 +59,8 @@ html[dir='rtl'] div:has(> input[role='switch']) {
 html[dir='rtl'] [data-testid='chip'] > div > :first-child:not([dir]) {
   padding: 4px 10px 4px 0;
   margin-left: -8px;
+}
+
+html[dir='rtl'] [data-testid='snackbar'] > :last-child {
+  margin-left: 0 !important;
 }

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { formatMessage } from '@/i18n/formatMessage';
 
+import { useOverlayVisibility } from './overlayState';
 import { PillButton } from './PillButton';
 import { Typography } from './Typography';
+
+/** Applied to the window's height: on iOS, Paper resolves a percentage against the dialog's own. */
+const MAX_HEIGHT_FRACTION = 0.8;
 
 type ConfirmDialogProps = {
   isOpen: boolean;
@@ -25,9 +29,11 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactNode {
+  const isVisible = useOverlayVisibility(isOpen);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
     <Portal>
-      <Dialog visible={isOpen} onDismiss={onCancel} style={{ maxHeight: '90%' }}>
+      <Dialog visible={isVisible} onDismiss={onCancel} style={{ maxHeight }}>
         <View className="shrink gap-3 px-6 pb-4">
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3">
             <Typography accessibilityRole="header" variant="section">

@@ -20,7 +20,7 @@ type PillButtonProps = {
   accessibilityLabel?: string;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Takes a share of the spare width in a row. */
+  /** Takes a share of the spare width in a row, in place of fixed padding. */
   isGrowing?: boolean;
 };
 
@@ -40,6 +40,7 @@ export function PillButton({
       accessibilityLabel={accessibilityLabel}
       disabled={isDisabled || isLoading}
       loading={isLoading}
+      compact={isGrowing}
       onPress={() => onPress()}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       style={{ borderRadius: PILL_RADIUS, flexGrow: isGrowing ? 1 : 0 }}

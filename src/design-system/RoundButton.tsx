@@ -32,7 +32,7 @@ export function RoundButton({
   return (
     <IconButton
       icon={icon}
-      mode="contained"
+      mode={variant === 'plain' ? undefined : 'contained'}
       size={20}
       accessibilityLabel={accessibilityLabel}
       disabled={isDisabled}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatMessage } from '@/i18n/formatMessage';
 
+import { useOverlayVisibility } from './overlayState';
 import { RoundButton } from './RoundButton';
 import { Typography } from './Typography';
 
@@ -14,6 +15,7 @@ type SheetProps = PropsWithChildren<{ title: string; isOpen: boolean; onClose: (
 /** A bottom sheet that scrolls, stays above the keyboard, and closes on a downward fling. */
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isVisible = useOverlayVisibility(isOpen);
   const closeLabel = formatMessage('common.close');
   const flingDown = Gesture.Fling()
     .direction(Directions.DOWN)
@@ -24,7 +26,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
         <View pointerEvents="box-none" style={styles.fill}>
           <Modal
-            visible={isOpen}
+            visible={isVisible}
             onDismiss={onClose}
             overlayAccessibilityLabel={closeLabel}
             style={styles.modal}
@@ -57,6 +59,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  content: { maxHeight: '94%', flexShrink: 1, justifyContent: 'flex-end' },
+  // On iOS, Paper nests the content in a view of its own height, so a percentage `maxHeight` clips it.
+  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 32 },
+  content: { flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { type ColorName, COLORS } from './tokens';
+import { type ColorName, COLORS, MAX_CONTROL_FONT_SCALE } from './tokens';
 import { Typography } from './Typography';
 
 type TagProps = { label: string; color: ColorName; icon?: IconName; isOverPhoto?: boolean };
@@ -13,11 +13,16 @@ const TINT_ALPHA = '22';
 export function Tag({ label, color, icon, isOverPhoto }: TagProps): ReactNode {
   return (
     <View
-      className="flex-row items-center gap-1.5 rounded-full px-2.5 py-0.5"
+      className="max-w-full flex-row items-center gap-1.5 rounded-full px-2.5 py-0.5"
       style={{ backgroundColor: isOverPhoto ? COLORS.overlay : COLORS[color] + TINT_ALPHA }}
     >
       {icon && <Icon name={icon} size={13} color={COLORS[color]} />}
-      <Typography variant="captionStrong" color={color}>
+      <Typography
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Typography>
     </View>

@@ -5,6 +5,7 @@ import { type ColorName, COLORS, MAX_CONTROL_FONT_SCALE } from './tokens';
 
 const VARIANT_CLASSES = {
   title: 'font-strong text-title',
+  longTitle: 'font-strong text-longTitle',
   section: 'font-strong text-section',
   heading: 'font-strong text-heading',
   reading: 'font-regular text-reading',
@@ -35,7 +36,9 @@ export function Typography({
     <Text
       className={`${VARIANT_CLASSES[variant]} ${ALIGN_CLASSES[align]} ${className}`}
       style={{ color: COLORS[color] }}
-      maxFontSizeMultiplier={variant === 'title' ? MAX_CONTROL_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={
+        variant === 'title' || variant === 'longTitle' ? MAX_CONTROL_FONT_SCALE : undefined
+      }
       {...textProps}
     />
   );

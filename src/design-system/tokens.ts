@@ -31,6 +31,7 @@ export const FONT_FAMILIES = {
 /** Line heights leave room for Arabic ascenders and descenders. */
 export const TYPE_SCALE = {
   title: { fontSize: 30, lineHeight: 44 },
+  longTitle: { fontSize: 23, lineHeight: 33 },
   section: { fontSize: 20, lineHeight: 30 },
   heading: { fontSize: 18, lineHeight: 27 },
   reading: { fontSize: 16, lineHeight: 26 },

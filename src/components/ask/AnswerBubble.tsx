@@ -9,8 +9,8 @@ import { COLORS } from '@/design-system/tokens';
 import { Typography } from '@/design-system/Typography';
 import { splitTextLines } from '@/domain/textLines';
 import { formatMessage } from '@/i18n/formatMessage';
+import { getTextAlignment } from '@/i18n/textAlignment';
 
-import { getTextAlignment } from './textAlignment';
 import { ReportButton } from '../report/ReportButton';
 
 type AnswerTextProps = { text: string };
@@ -41,7 +41,7 @@ function PlaceChip({ place }: PlaceChipProps): ReactNode {
     <Tappable
       accessibilityLabel={place.name}
       className="min-h-11 max-w-full flex-row items-center gap-2 rounded-3xl bg-background px-4 py-2"
-      onPress={() => router.push(`/place/${place.id}`)}
+      onPress={() => router.navigate(`/place/${place.id}`)}
     >
       <Icon name="map-pin" size={15} color={COLORS.accent} />
       <Typography variant="caption" className="shrink">

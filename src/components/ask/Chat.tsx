@@ -52,7 +52,7 @@ export function Chat({ cityId, cityName, place }: ChatProps): ReactNode {
     }
     if (!messages) return null;
     if (messages.length === 0) {
-      return <ChatIntroduction cityName={cityName} placeName={place?.name} />;
+      return <ChatIntroduction cityName={cityName} isAboutPlace={place !== undefined} />;
     }
     return (
       <MessageList

@@ -1,16 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { PillButton } from '@/design-system/PillButton';
 import { StatusMessage } from '@/design-system/StatusMessage';
 import { formatMessage } from '@/i18n/formatMessage';
-import { startEditing } from '@/store/searchStore';
 
-function openCitySearch(): void {
-  router.navigate('/');
-  startEditing();
-}
+import { CitySearchButton } from '../discover/CitySearchButton';
 
 /** The state of Ask with no current city. */
 export function CityPrompt(): ReactNode {
@@ -21,11 +15,7 @@ export function CityPrompt(): ReactNode {
         title={formatMessage('ask.noCity.title')}
         description={formatMessage('ask.noCity.description')}
       >
-        <PillButton
-          icon="search"
-          label={formatMessage('discover.noContent.action')}
-          onPress={openCitySearch}
-        />
+        <CitySearchButton />
       </StatusMessage>
     </ScrollView>
   );

@@ -8,8 +8,7 @@ import { Typography } from '@/design-system/Typography';
 import { useLocalMutation } from '@/hooks/localData';
 import { isolateText } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
-
-import { getTextAlignment } from './textAlignment';
+import { getTextAlignment } from '@/i18n/textAlignment';
 
 function TypingIndicator(): ReactNode {
   return (
@@ -68,7 +67,7 @@ export function QuestionBubble(props: QuestionBubbleProps): ReactNode {
     <View>
       <View accessible className="max-w-[85%] self-end rounded-card bg-selected px-4 py-3">
         {place && (
-          <Typography variant="captionStrong" color="accent">
+          <Typography variant="captionStrong" color="accent" numberOfLines={1}>
             {formatMessage('ask.aboutPlace', { name: isolateText(place.name) })}
           </Typography>
         )}

@@ -5,6 +5,7 @@ import { Section } from '@/design-system/Section';
 import { Tappable } from '@/design-system/Tappable';
 import { Typography } from '@/design-system/Typography';
 import { formatMessage } from '@/i18n/formatMessage';
+import { getTextAlignment } from '@/i18n/textAlignment';
 import type { CitySection } from '@contract/cities';
 
 /** A section with more characters than this opens with its first paragraph only. */
@@ -19,10 +20,10 @@ export function CityTextSection({
   const isWhole = isExpanded || paragraphs.join('').length <= COLLAPSE_THRESHOLD_LENGTH;
   const visibleParagraphs = isWhole ? paragraphs : paragraphs.slice(0, 1);
   return (
-    <Section title={title}>
+    <Section title={title} titleAlign={getTextAlignment(title)}>
       <View className="gap-3">
         {visibleParagraphs.map((paragraph, index) => (
-          <Typography key={index} selectable variant="reading">
+          <Typography key={index} selectable variant="reading" align={getTextAlignment(paragraph)}>
             {paragraph}
           </Typography>
         ))}

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,23 +6,15 @@ import { FlatRow } from '@/design-system/FlatRow';
 import { PillButton } from '@/design-system/PillButton';
 import { Sheet } from '@/design-system/Sheet';
 import { Typography } from '@/design-system/Typography';
-import { isolateText } from '@/i18n/bidirectionalText';
+import { useAiProviderName } from '@/hooks/useAiProviderName';
 import { formatMessage } from '@/i18n/formatMessage';
-import { useServices } from '@/services/servicesContext';
 
 export type ConsentSheetProps = { isOpen: boolean; onAgree: () => void; onDecline: () => void };
 
 export function ConsentSheet({ isOpen, onAgree, onDecline }: ConsentSheetProps): ReactNode {
-  const { aiProviderName } = useServices().buildConfig;
-  // A sheet covers every screen, so this one hides while the privacy page is on top.
-  const isScreenFocused = useIsFocused();
-  const provider = isolateText(aiProviderName || formatMessage('ask.consent.unnamedProvider'));
+  const provider = useAiProviderName();
   return (
-    <Sheet
-      title={formatMessage('ask.consent.title')}
-      isOpen={isOpen && isScreenFocused}
-      onClose={onDecline}
-    >
+    <Sheet title={formatMessage('ask.consent.title')} isOpen={isOpen} onClose={onDecline}>
       <Typography color="secondary" className="mb-1">
         {formatMessage('ask.consent.description', { provider })}
       </Typography>

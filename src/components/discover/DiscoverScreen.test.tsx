@@ -160,6 +160,15 @@ describe('results', () => {
     expect(await screen.findByText('Evening concert')).toBeOnTheScreen();
   });
 
+  test('no further page loads while a deep link covers the list', async () => {
+    const services = await createTestServices(IN_ROME);
+    const { searchItems } = services.guideApi;
+    services.guideApi.searchItems = jest.fn((query) => searchItems({ ...query, limit: 4 }));
+    await launchApp(services, '/place/colosseum');
+    await advanceTime(1000);
+    expect(services.guideApi.searchItems).toHaveBeenCalledTimes(1);
+  });
+
   test('pulling down loads the list again', async () => {
     const { guideApi } = await renderApp('/', IN_ROME);
     guideApi.records.places.unshift(createPlace({ id: 'steps', name: 'Spanish Steps' }));

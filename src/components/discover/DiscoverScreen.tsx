@@ -37,20 +37,20 @@ export function DiscoverScreen(): ReactNode {
             <RoundButton
               icon="book-open"
               accessibilityLabel={formatMessage('discover.aboutCity', { city: city.name })}
-              onPress={() => router.push(`/city/${city.id}`)}
+              onPress={() => router.navigate(`/city/${city.id}`)}
             />
           )}
           <RoundButton
             icon="settings"
             accessibilityLabel={formatMessage('discover.settings')}
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         </>
       }
     >
       <SearchField />
       <View className="flex-1">
-        <View aria-hidden={isEditing} className="flex-1 gap-2">
+        <View aria-hidden={isEditing} collapsable={false} className="flex-1 gap-2">
           <CategoryChips />
           <ResultList />
           <FloatingStoryBar />

@@ -6,8 +6,10 @@ import { isolateText } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 import { resetFilters } from '@/store/filterStore';
 import { usePreferenceStore } from '@/store/preferenceStore';
-import { startEditing, submitSearchText } from '@/store/searchStore';
+import { submitSearchText } from '@/store/searchStore';
 import type { SearchQuery } from '@contract/search';
+
+import { CitySearchButton } from './CitySearchButton';
 
 function showEverything(): void {
   resetFilters();
@@ -39,11 +41,7 @@ export function NoResults({ query }: NoResultsProps): ReactNode {
       title={title}
       description={formatMessage('discover.noContent.description')}
     >
-      <PillButton
-        icon="search"
-        label={formatMessage('discover.noContent.action')}
-        onPress={startEditing}
-      />
+      <CitySearchButton />
     </StatusMessage>
   );
 }

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 
@@ -29,6 +30,7 @@ function renderItem({ item }: { item: SearchItem }): ReactElement {
 }
 
 export function ResultList(): ReactNode {
+  const isScreenFocused = useIsFocused();
   const area = useSearchArea();
   const query = useDiscoverQuery(area);
   const search = useSearchPages(query);
@@ -48,6 +50,7 @@ export function ResultList(): ReactNode {
   const listRef = useRef<FlashListRef<SearchItem>>(null);
   const searchKey = JSON.stringify({ ...query, lat: undefined, lng: undefined });
   useEffect(() => listRef.current?.scrollToTop(), [searchKey]);
+  useScrollToTop(listRef);
 
   async function refreshResults(): Promise<void> {
     setIsPulled(true);
@@ -90,7 +93,8 @@ export function ResultList(): ReactNode {
       getItemType={(item) => (item.photo ? 'photo' : 'compact')}
       ListHeaderComponent={ResultListHeader}
       ListFooterComponent={<>{renderStatus()}</>}
-      onEndReached={loadNextPage}
+      // Behind another screen the rows can measure zero, so the end would be reached after every page.
+      onEndReached={isScreenFocused ? loadNextPage : undefined}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={

@@ -6,7 +6,8 @@ import { useLinks } from '@/hooks/useLinks';
 import { useSearchActions } from '@/hooks/useSearchActions';
 import { formatMessage } from '@/i18n/formatMessage';
 import { isLocationGranted, useLocationStore } from '@/store/locationStore';
-import { startEditing } from '@/store/searchStore';
+
+import { CitySearchButton } from './CitySearchButton';
 
 /** Discover's state with no city and no position. */
 export function Welcome(): ReactNode {
@@ -27,12 +28,7 @@ export function Welcome(): ReactNode {
         label={formatMessage(isGranted ? 'common.retry' : 'discover.welcome.allowLocation')}
         onPress={permission === 'blocked' ? openSystemSettings : showNearMe}
       />
-      <PillButton
-        variant="outlined"
-        icon="search"
-        label={formatMessage('discover.noContent.action')}
-        onPress={startEditing}
-      />
+      <CitySearchButton variant="outlined" />
     </StatusMessage>
   );
 }

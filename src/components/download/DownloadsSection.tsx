@@ -26,7 +26,7 @@ function DownloadListRow({ summary }: DownloadListRowProps): ReactNode {
           label={title}
           description={download ? summarizeDownload(download) : undefined}
           trailing={null}
-          onPress={() => router.push(`/${kind}/${id}`)}
+          onPress={() => router.navigate(`/${kind}/${id}`)}
         />
       </View>
       <RemoveDownloadButton downloadId={id} title={title} />

@@ -14,6 +14,7 @@ import { getTicketLink } from '@/domain/ticketLink';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useLinks } from '@/hooks/useLinks';
 import { formatMessage } from '@/i18n/formatMessage';
+import { getTextAlignment } from '@/i18n/textAlignment';
 
 import { PendingRecordPage } from '../feedback/PendingRecordPage';
 import { PhotoGallery } from '../gallery/PhotoGallery';
@@ -55,12 +56,12 @@ export function EventScreen({ eventId }: EventScreenProps): ReactNode {
         <FlatRow
           icon="map-pin"
           label={venueName}
-          onPress={venuePlaceId ? () => router.push(`/place/${venuePlaceId}`) : undefined}
+          onPress={venuePlaceId ? () => router.navigate(`/place/${venuePlaceId}`) : undefined}
         />
       )}
       {description !== '' && (
         <Section title={formatMessage('event.about')}>
-          <Typography selectable variant="reading">
+          <Typography selectable variant="reading" align={getTextAlignment(description)}>
             {description}
           </Typography>
         </Section>

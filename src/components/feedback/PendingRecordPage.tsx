@@ -9,7 +9,7 @@ import { StackPage } from '../navigation/StackPage';
 
 type PendingRecordPageProps = { error: Error | null; onRetry: () => void };
 
-/** Stands where a detail screen will, while its record loads or after that failed. */
+/** Replaces a detail screen while its record loads, or after the request has failed. */
 export function PendingRecordPage({ error, onRetry }: PendingRecordPageProps): ReactNode {
   return (
     <StackPage>

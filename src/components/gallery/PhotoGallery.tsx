@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +19,7 @@ type PhotoGalleryProps = { gallery: Gallery; category: SearchCategory };
 /** The header of a place, walk or event. A tap opens its photos full screen. */
 export function PhotoGallery({ gallery, category }: PhotoGalleryProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const [chosenIndex, setChosenIndex] = useState(0);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const photoCount = gallery.photos.length;
@@ -46,7 +48,7 @@ export function PhotoGallery({ gallery, category }: PhotoGalleryProps): ReactNod
       <View pointerEvents="box-none" className="absolute inset-x-margin bottom-3 items-end">
         <PhotoCounter {...selection} photoCount={photoCount} />
       </View>
-      {isFullScreen && (
+      {isFullScreen && isScreenFocused && (
         <FullScreenGallery
           {...selection}
           gallery={gallery}

@@ -67,7 +67,7 @@ export const ItemCard = memo(function ItemCard({ item, isCompact }: ItemCardProp
     <Tappable
       testID="item-card"
       className="overflow-hidden rounded-card border border-line bg-card"
-      onPress={() => router.push(`/${item.kind}/${item.id}`)}
+      onPress={() => router.navigate(`/${item.kind}/${item.id}`)}
     >
       {item.photo && !isCompact ? <PhotoLayout item={item} /> : <CompactLayout item={item} />}
     </Tappable>

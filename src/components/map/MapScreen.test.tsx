@@ -49,7 +49,7 @@ test('with no chosen city the map opens on the user', async () => {
 
 test('with no city and no position the map leads to the city search', async () => {
   await renderApp('/map');
-  await pressControl('Pick a city');
+  await pressControl('Search a city');
   expect(screen).toHavePathname('/');
 });
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
@@ -11,11 +10,11 @@ import { useRequestPosition } from '@/hooks/useRequestPosition';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useLocationStore } from '@/store/locationStore';
 import { usePreferenceStore } from '@/store/preferenceStore';
-import { startEditing } from '@/store/searchStore';
 import type { CitySummary } from '@contract/cities';
 import type { Position } from '@contract/common';
 
 import { getFrameSize, ItemMap, NEAR_ME_ZOOM } from './ItemMap';
+import { CitySearchButton } from '../discover/CitySearchButton';
 import { useSearchArea } from '../discover/useSearchArea';
 import { TabPage } from '../navigation/TabPage';
 import { FLOATING_STORY_BAR_CLEARANCE, FloatingStoryBar } from '../story/FloatingStoryBar';
@@ -35,11 +34,6 @@ function NearbyMap({ initialPosition }: NearbyMapProps): ReactNode {
   return <ItemMap defaultCamera={{ center, zoom: NEAR_ME_ZOOM }} />;
 }
 
-function openCitySearch(): void {
-  startEditing();
-  router.navigate('/');
-}
-
 /** Opens on the area that Discover shows, and again whenever that area changes. */
 export function MapScreen(): ReactNode {
   const area = useSearchArea();
@@ -51,7 +45,13 @@ export function MapScreen(): ReactNode {
   if (city) return <CityMap key={city.id} city={city} />;
   return (
     <TabPage title={formatMessage('common.tabs.map')}>
-      <ScrollView contentContainerStyle={{ paddingBottom: FLOATING_STORY_BAR_CLEARANCE }}>
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          justifyContent: 'center',
+          paddingBottom: FLOATING_STORY_BAR_CLEARANCE,
+        }}
+      >
         <StatusMessage
           icon="map"
           title={formatMessage('map.noCity.title')}
@@ -63,12 +63,7 @@ export function MapScreen(): ReactNode {
             isLoading={area === 'locating'}
             onPress={requestPosition}
           />
-          <PillButton
-            variant="outlined"
-            icon="search"
-            label={formatMessage('map.noCity.search')}
-            onPress={openCitySearch}
-          />
+          <CitySearchButton variant="outlined" />
         </StatusMessage>
       </ScrollView>
       <FloatingStoryBar />

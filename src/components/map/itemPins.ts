@@ -4,7 +4,7 @@ import type { MapPin } from '@/services/mapProps';
 
 import { getCategoryImage, getClusterImage } from './pinImages';
 
-/** The pin has the ID and position of the first item, so it stays put when the cluster grows. */
+/** The pin has the ID and position of the first item, so it does not move when the cluster grows. */
 export function createClusterPin(items: MapItem[], selectedKeys: string[]): MapPin {
   const [item] = items;
   const id = getItemKey(item);

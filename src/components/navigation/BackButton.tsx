@@ -1,18 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RoundButton } from '@/design-system/RoundButton';
 import { formatMessage } from '@/i18n/formatMessage';
 
-/** A screen that a deep link opened may have nothing behind it. */
-export function leaveScreen(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
+import { useLeaveScreen } from './useLeaveScreen';
 
 type BackButtonProps = { isOverPhoto?: boolean };
 
 export function BackButton({ isOverPhoto }: BackButtonProps): ReactNode {
+  const leaveScreen = useLeaveScreen();
   return (
     <RoundButton
       icon="arrow-left"

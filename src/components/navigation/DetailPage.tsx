@@ -2,6 +2,7 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_CONTROL_FONT_SCALE } from '@/design-system/tokens';
 import { Typography } from '@/design-system/Typography';
 
 import { BackButton } from './BackButton';
@@ -9,6 +10,8 @@ import { StoryBar } from '../story/StoryBar';
 import { TranscriptScrollView } from '../story/TranscriptScrollView';
 
 const TOP_BAR_HEIGHT = 68;
+/** A title with more characters than this would wrap at the full size. */
+const MAX_SHORT_TITLE_LENGTH = 20;
 
 type DetailPageProps = PropsWithChildren<{
   title: string;
@@ -40,7 +43,11 @@ export function DetailPage({
         <BackButton isOverPhoto={!isPastHeader} />
         <View aria-hidden pointerEvents="none" className="flex-1">
           {isPastHeader && (
-            <Typography variant="heading" numberOfLines={1}>
+            <Typography
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {title}
             </Typography>
           )}
@@ -57,14 +64,17 @@ export function DetailPage({
           {header}
         </View>
         <View className="px-margin pb-8 pt-3">
-          <Typography accessibilityRole="header" variant="title">
+          <Typography
+            accessibilityRole="header"
+            variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'longTitle' : 'title'}
+          >
             {title}
           </Typography>
           {children}
         </View>
       </TranscriptScrollView>
       <StoryBar />
-      {footer && <View className="px-margin py-3">{footer}</View>}
+      {footer && <View className="border-t border-line px-margin py-3">{footer}</View>}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_CONTROL_FONT_SCALE } from '@/design-system/tokens';
 import { Typography } from '@/design-system/Typography';
 
 import { BackButton } from './BackButton';
@@ -27,6 +28,7 @@ export function StackPage({ title, actions, footer, children }: StackPageProps):
           accessibilityRole="header"
           variant="section"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className="flex-1"
         >
           {title}
@@ -35,7 +37,7 @@ export function StackPage({ title, actions, footer, children }: StackPageProps):
       </View>
       <View className="flex-1">{children}</View>
       <StoryBar />
-      {footer && <View className="px-margin py-3">{footer}</View>}
+      {footer && <View className="border-t border-line px-margin py-3">{footer}</View>}
     </View>
   );
 }

@@ -49,6 +49,12 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  function selectTab(routeName: string): void {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View
       accessibilityRole="tablist"
@@ -65,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           key={tab.routeName}
           tab={tab}
           isSelected={state.routes[state.index].name === tab.routeName}
-          onPress={() => navigation.navigate(tab.routeName)}
+          onPress={() => selectTab(tab.routeName)}
         />
       ))}
     </View>

@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { readIsPremium } from '@/database/entitlementRepository';
+import { FREE_DAILY_LIMITS } from '@/domain/quota';
 
+import { askQuestion, renderAsk } from '../../../dev/testing/app/askActions';
+import { consumeQuota } from '../../../dev/testing/app/quotaFixtures';
 import {
   advanceTime,
   launchApp,
@@ -9,6 +12,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../dev/testing/app/renderApp';
+import { renderScan, scanPhoto } from '../../../dev/testing/app/scanActions';
 import { createTestServices } from '../../../dev/testing/app/testServices';
 
 const BUY_LABEL = 'Buy for €14.99';
@@ -34,9 +38,25 @@ test('a purchase returns to the story that was locked', async () => {
   const services = await renderApp('/place/colosseum');
   await pressControl('Play my free story');
   await relaunchApp(services, '/place/pantheon');
-  await pressControl('Unlock with Premium');
+  await pressControl('Unlock this story');
   await pressControl(BUY_LABEL);
   expect(await screen.findByText('Pantheon story, part 1.')).toBeOnTheScreen();
+});
+
+test('a purchase returns to the question that met the limit', async () => {
+  const { database } = await renderAsk();
+  await consumeQuota(database, 'questions', FREE_DAILY_LIMITS.questions);
+  await askQuestion('Is the Forum open?');
+  await pressControl(BUY_LABEL);
+  expect(screen.getByDisplayValue('Is the Forum open?')).toBeOnTheScreen();
+});
+
+test('a purchase returns to the photo that met the limit', async () => {
+  const { database } = await renderScan();
+  await consumeQuota(database, 'scans', FREE_DAILY_LIMITS.scans);
+  await scanPhoto();
+  await pressControl(BUY_LABEL);
+  expect(screen).toHavePathname('/scan-review');
 });
 
 test.each([

@@ -12,8 +12,8 @@ import { BenefitList } from './BenefitList';
 import { BuyButton } from './BuyButton';
 import { PremiumArtwork } from './PremiumArtwork';
 import { usePurchaseActions } from './usePurchaseActions';
-import { leaveScreen } from '../navigation/BackButton';
 import { StackPage } from '../navigation/StackPage';
+import { useLeaveScreen } from '../navigation/useLeaveScreen';
 
 const REASONS = ['story', 'questions', 'scans'] as const;
 
@@ -23,6 +23,7 @@ type PaywallScreenProps = {
 };
 
 export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
+  const leaveScreen = useLeaveScreen();
   const isPremium = useIsPremium();
   const { isBuying, isRestoring, buyProduct, restorePurchases } = usePurchaseActions(leaveScreen);
   useEffect(() => recordUsage('paywallOpened'), []);

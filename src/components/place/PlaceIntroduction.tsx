@@ -9,6 +9,7 @@ import { formatCuisine } from '@/domain/cuisines';
 import { useDistanceText } from '@/hooks/useDistanceText';
 import { joinDetails } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
+import { getTextAlignment } from '@/i18n/textAlignment';
 import type { Amenity } from '@contract/common';
 import type { Place } from '@contract/places';
 
@@ -56,19 +57,24 @@ export function PlaceIntroduction({ place }: PlaceIntroductionProps): ReactNode 
       <View className="flex-row flex-wrap gap-2">
         <PillButton
           isGrowing
+          variant={place.storyId === null ? 'primary' : 'outlined'}
           icon="navigation"
           label={formatMessage('place.directions')}
-          onPress={() => router.push(`/directions/${place.id}`)}
+          onPress={() => router.navigate(`/directions/${place.id}`)}
         />
         <PillButton
           isGrowing
           variant="outlined"
           icon="message-circle"
           label={formatMessage('place.ask')}
-          onPress={() => router.push(`/ask-about/${place.id}`)}
+          onPress={() => router.navigate(`/ask-about/${place.id}`)}
         />
       </View>
-      {place.description !== null && <Typography color="secondary">{place.description}</Typography>}
+      {place.description !== null && (
+        <Typography color="secondary" align={getTextAlignment(place.description)}>
+          {place.description}
+        </Typography>
+      )}
     </View>
   );
 }

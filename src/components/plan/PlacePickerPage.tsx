@@ -2,16 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FlatRow } from '@/design-system/FlatRow';
 import { PillButton } from '@/design-system/PillButton';
 import { PillChip } from '@/design-system/PillChip';
+import { SelectionRow } from '@/design-system/SelectionRow';
 import { Typography } from '@/design-system/Typography';
 import { joinDetails } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '@contract/limits';
 import type { Place } from '@contract/places';
 
-import { SelectionMark } from './SelectionMark';
 import type { PlanForm } from './usePlanForm';
 import { StackPage } from '../navigation/StackPage';
 import { Thumbnail } from '../photo/Thumbnail';
@@ -53,16 +52,15 @@ function PickerHeader({ form: { cities, city, selectCity } }: PickerHeaderProps)
 type PlaceRowProps = { place: Place; form: PlanForm };
 
 function PlaceRow({ place, form }: PlaceRowProps): ReactNode {
-  const isSelected = form.selectedPlaces.includes(place);
   return (
     <View className="px-margin">
-      <FlatRow
+      <SelectionRow
         leading={<Thumbnail url={place.cardPhotos[0]} category={place.category} />}
         label={place.name}
         description={formatMessage(`common.categories.${place.category}`)}
-        trailing={<SelectionMark isSelected={isSelected} />}
+
         accessibilityRole="checkbox"
-        accessibilityState={{ checked: isSelected }}
+        isSelected={form.selectedPlaces.includes(place)}
         onPress={() => form.togglePlace(place)}
       />
     </View>

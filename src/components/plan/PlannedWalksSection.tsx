@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { listLocalizedPlans } from '@/database/localizedPlan';
 import { deletePlannedWalk } from '@/database/plannedWalkRepository';
-import { ConfirmDialog } from '@/design-system/ConfirmDialog';
+import { DeleteButton } from '@/design-system/DeleteButton';
 import { FlatRow } from '@/design-system/FlatRow';
-import { RoundButton } from '@/design-system/RoundButton';
 import { Section } from '@/design-system/Section';
 import { formatClockTime, formatShortDate } from '@/domain/dates';
 import type { PlannedWalk } from '@/domain/plannedWalk';
@@ -21,15 +20,9 @@ type PlannedWalkRowProps = { plan: PlannedWalk };
 
 function PlannedWalkRow({ plan }: PlannedWalkRowProps): ReactNode {
   const { id, title, cardPhotos } = plan.walk;
-  const [isConfirming, setIsConfirming] = useState(false);
   const { mutate: deletePlan } = useLocalMutation(deletePlannedWalk);
   const { start, stops } = createTimeline(plan);
   const date = formatShortDate(start);
-
-  function confirmDeletion(): void {
-    setIsConfirming(false);
-    deletePlan(id);
-  }
 
   return (
     <View className="flex-row items-center gap-1">
@@ -43,22 +36,15 @@ function PlannedWalkRow({ plan }: PlannedWalkRowProps): ReactNode {
             formatMessage('common.stopCount', { count: stops.length }),
           ])}
           trailing={null}
-          onPress={() => router.push(`/walk/${id}`)}
+          onPress={() => router.navigate(`/walk/${id}`)}
         />
       </View>
-      <RoundButton
+      <DeleteButton
         variant="plain"
-        icon="trash-2"
         accessibilityLabel={formatMessage('plan.list.delete', { title, date })}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={formatMessage('plan.list.deleteTitle')}
-        message={formatMessage('plan.list.deleteMessage')}
-        confirmLabel={formatMessage('common.delete')}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
+        dialogTitle={formatMessage('plan.list.deleteTitle')}
+        dialogMessage={formatMessage('plan.list.deleteMessage')}
+        onDelete={() => deletePlan(id)}
       />
     </View>
   );

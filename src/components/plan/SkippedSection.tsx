@@ -38,7 +38,7 @@ export function SkippedSection({
           leading={<Thumbnail url={place.cardPhotos[0]} category={place.category} />}
           label={place.name}
           description={describeReason(place)}
-          onPress={() => router.push(`/place/${place.id}`)}
+          onPress={() => router.navigate(`/place/${place.id}`)}
         />
       ))}
     </Section>

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FlatRow } from '@/design-system/FlatRow';
+import { SelectionRow } from '@/design-system/SelectionRow';
 import { canStartFrom, type StartPoint } from '@/domain/planOptions';
 import { useRequestPosition } from '@/hooks/useRequestPosition';
 import { formatMessage } from '@/i18n/formatMessage';
@@ -11,26 +11,12 @@ import { showSnackbar } from '@/store/snackbarStore';
 import type { Position } from '@contract/common';
 import type { Place } from '@contract/places';
 
-import { SelectionMark } from './SelectionMark';
 import { Thumbnail } from '../photo/Thumbnail';
 import { IconTile } from '../saved/IconTile';
 
 /** The sheet renders every row at once. */
 const MAX_PLACE_ROW_COUNT = 50;
 const TILE_SIZE = 44;
-
-type RadioRowProps = ComponentProps<typeof FlatRow> & { isSelected: boolean };
-
-function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactNode {
-  return (
-    <FlatRow
-      {...rowProps}
-      trailing={<SelectionMark isSelected={isSelected} />}
-      accessibilityRole="radio"
-      accessibilityState={{ checked: isSelected }}
-    />
-  );
-}
 
 type StartPointPickerProps = {
   start: StartPoint;
@@ -62,7 +48,8 @@ export function StartPointPicker({
 
   return (
     <View accessibilityRole="radiogroup">
-      <RadioRow
+      <SelectionRow
+        accessibilityRole="radio"
         leading={<IconTile icon="flag" size={TILE_SIZE} />}
         label={formatMessage('plan.options.firstStop')}
         description={formatMessage('plan.options.firstStopHint')}
@@ -70,7 +57,8 @@ export function StartPointPicker({
         onPress={() => onSelect({ kind: 'firstStop' })}
       />
       {!isTooFar && (
-        <RadioRow
+        <SelectionRow
+          accessibilityRole="radio"
           leading={<IconTile icon="crosshair" size={TILE_SIZE} />}
           label={formatMessage('plan.options.myPosition')}
           description={positionRequest.isPending ? formatMessage('common.loading') : undefined}
@@ -79,7 +67,8 @@ export function StartPointPicker({
         />
       )}
       {places.map((place) => (
-        <RadioRow
+        <SelectionRow
+          accessibilityRole="radio"
           key={place.id}
           leading={
             <Thumbnail url={place.cardPhotos[0]} category={place.category} size={TILE_SIZE} />

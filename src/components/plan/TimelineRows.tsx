@@ -87,7 +87,7 @@ export function VisitRow({ stop, stopNumber, isFirstRow, isCurrent }: VisitRowPr
   return (
     <Tappable
       className="flex-row items-center gap-3"
-      onPress={() => router.push(`/place/${place.id}`)}
+      onPress={() => router.navigate(`/place/${place.id}`)}
     >
       <Connector isFirst={isFirstRow}>
         <StopNumber value={stopNumber} isCurrent={isCurrent} />

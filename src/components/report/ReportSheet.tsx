@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { FlatRow } from '@/design-system/FlatRow';
 import { PillButton } from '@/design-system/PillButton';
+import { SelectionRow } from '@/design-system/SelectionRow';
 import { Sheet } from '@/design-system/Sheet';
 import { Typography } from '@/design-system/Typography';
 import { formatMessage, getLanguage } from '@/i18n/formatMessage';
@@ -42,14 +42,12 @@ export function ReportSheet({ kind, text, placeId, onClose }: ReportSheetProps):
       <Typography color="secondary">{formatMessage('report.help')}</Typography>
       <View accessibilityRole="radiogroup" className="my-3">
         {REASONS.map((reason) => (
-          <FlatRow
+          <SelectionRow
             key={reason}
             accessibilityRole="radio"
-            accessibilityState={{ checked: reason === selectedReason }}
-            icon={reason === selectedReason ? 'check-circle' : 'circle'}
-            labelColor={reason === selectedReason ? 'accent' : undefined}
+            isSelected={reason === selectedReason}
             label={formatMessage(`report.reasons.${reason}`)}
-            trailing={null}
+
             onPress={() => setSelectedReason(reason)}
           />
         ))}

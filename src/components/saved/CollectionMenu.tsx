@@ -12,12 +12,13 @@ import { formatMessage } from '@/i18n/formatMessage';
 
 import { NameForm } from './NameForm';
 import { useNameForm } from './useNameForm';
-import { leaveScreen } from '../navigation/BackButton';
+import { useLeaveScreen } from '../navigation/useLeaveScreen';
 
 type CollectionMenuProps = { collection: Collection };
 
 /** Rename and Delete, for a collection other than the default one. */
 export function CollectionMenu({ collection }: CollectionMenuProps): ReactNode {
+  const leaveScreen = useLeaveScreen();
   const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
 
   function closeOverlay(): void {
@@ -35,8 +36,6 @@ export function CollectionMenu({ collection }: CollectionMenuProps): ReactNode {
   });
 
   function confirmDeletion(): void {
-    // A second tap, while the dialog fades out, would leave a second screen.
-    if (overlay !== 'delete') return;
     closeOverlay();
     deleteAndLeave();
   }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FlatRow } from '@/design-system/FlatRow';
-import { Icon } from '@/design-system/Icon';
-import { COLORS } from '@/design-system/tokens';
+import { SelectionRow } from '@/design-system/SelectionRow';
 import type { Collection } from '@/domain/collections';
 import { formatMessage } from '@/i18n/formatMessage';
 
@@ -35,27 +34,18 @@ export function CollectionPicker({
         trailing={null}
         onPress={onCreate}
       />
-      {collections.map((collection) => {
-        const isChecked = checkedIds.includes(collection.id);
-        return (
-          <FlatRow
-            key={collection.id}
-            leading={<CollectionCover collection={collection} size={COVER_SIZE} />}
-            label={collection.name}
-            description={formatMessage('common.placeCount', { count: collection.placeCount })}
-            trailing={
-              <Icon
-                name={isChecked ? 'check-circle' : 'circle'}
-                size={22}
-                color={isChecked ? COLORS.accent : COLORS.secondary}
-              />
-            }
-            accessibilityRole="checkbox"
-            accessibilityState={{ checked: isChecked }}
-            onPress={() => onToggle(collection)}
-          />
-        );
-      })}
+      {collections.map((collection) => (
+        <SelectionRow
+          key={collection.id}
+          leading={<CollectionCover collection={collection} size={COVER_SIZE} />}
+          label={collection.name}
+          description={formatMessage('common.placeCount', { count: collection.placeCount })}
+
+          accessibilityRole="checkbox"
+          isSelected={checkedIds.includes(collection.id)}
+          onPress={() => onToggle(collection)}
+        />
+      ))}
     </>
   );
 }

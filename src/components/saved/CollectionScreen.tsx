@@ -72,7 +72,7 @@ export function CollectionScreen({ collectionId }: CollectionScreenProps): React
           <PillButton
             icon="calendar"
             label={formatMessage('saved.collection.planDay')}
-            onPress={() => router.push(`/plan/${collectionId}`)}
+            onPress={() => router.navigate(`/plan/${collectionId}`)}
           />
         )
       }

@@ -27,7 +27,7 @@ export function CollectionSection(): ReactNode {
           leading={<CollectionCover collection={collection} size={64} />}
           label={collection.name}
           description={formatMessage('common.placeCount', { count: collection.placeCount })}
-          onPress={() => router.push(`/collection/${collection.id}`)}
+          onPress={() => router.navigate(`/collection/${collection.id}`)}
         />
       ))}
       {collections?.every(({ placeCount }) => placeCount === 0) && (

@@ -42,7 +42,7 @@ export const SavedItemRow = memo(function SavedItemRow({
         }}
         delayLongPress={DRAG_DELAY_MS}
         onLongPress={startDrag}
-        onPress={() => router.push(`/place/${item.placeId}`)}
+        onPress={() => router.navigate(`/place/${item.placeId}`)}
       >
         <Thumbnail url={item.photo} category={item.category} size={64} />
         <View className="flex-1">

@@ -8,9 +8,9 @@ import { Section } from '@/design-system/Section';
 import { Tag } from '@/design-system/Tag';
 import { Typography } from '@/design-system/Typography';
 import { formatMessage } from '@/i18n/formatMessage';
+import { getTextAlignment } from '@/i18n/textAlignment';
 import type { ScanKind, ScanResult } from '@contract/scans';
 
-import { getTextAlignment } from '../ask/textAlignment';
 import { Thumbnail } from '../photo/Thumbnail';
 import { ReportButton } from '../report/ReportButton';
 
@@ -35,7 +35,7 @@ function LinkedItemRow({ result }: ScanReadingProps): ReactNode {
         leading={<Thumbnail url={null} category={linkedEventId ? 'event' : 'landmark'} />}
         label={linkedName}
         description={formatMessage(`common.kinds.${kind}`)}
-        onPress={() => router.push(`/${kind}/${linkedId}`)}
+        onPress={() => router.navigate(`/${kind}/${linkedId}`)}
       />
     </View>
   );

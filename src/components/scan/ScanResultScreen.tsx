@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { deleteScan } from '@/database/scanRepository';
-import { ConfirmDialog } from '@/design-system/ConfirmDialog';
+import { DeleteButton } from '@/design-system/DeleteButton';
 import { PillButton } from '@/design-system/PillButton';
-import { RoundButton } from '@/design-system/RoundButton';
 import { StatusMessage } from '@/design-system/StatusMessage';
 import { useLocalMutation } from '@/hooks/localData';
 import { formatMessage } from '@/i18n/formatMessage';
@@ -14,34 +13,24 @@ import { ScanImage } from './ScanImage';
 import { ScanOutcome } from './ScanOutcome';
 import { useScan } from './scanQueries';
 import { ReadFailure } from '../feedback/ReadFailure';
-import { leaveScreen } from '../navigation/BackButton';
 import { StackPage } from '../navigation/StackPage';
+import { useLeaveScreen } from '../navigation/useLeaveScreen';
 
 type ScanResultScreenProps = { scanId: string };
 
 function DeleteScanButton({ scanId }: ScanResultScreenProps): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const leaveScreen = useLeaveScreen();
   const { mutate: deleteAndLeave } = useLocalMutation(async (database) => {
-    setIsConfirming(false);
     await deleteScan(database, scanId);
     leaveScreen();
   });
   return (
-    <>
-      <RoundButton
-        icon="trash-2"
-        accessibilityLabel={formatMessage('scan.result.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={formatMessage('scan.result.deleteTitle')}
-        message={formatMessage('scan.result.deleteMessage')}
-        confirmLabel={formatMessage('common.delete')}
-        onConfirm={deleteAndLeave}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <DeleteButton
+      accessibilityLabel={formatMessage('scan.result.delete')}
+      dialogTitle={formatMessage('scan.result.deleteTitle')}
+      dialogMessage={formatMessage('scan.result.deleteMessage')}
+      onDelete={deleteAndLeave}
+    />
   );
 }
 

@@ -12,11 +12,12 @@ import { useDraftStore } from '@/store/draftStore';
 import { ConsentSheet } from '../consent/ConsentSheet';
 import { QuotaCaption } from '../consent/QuotaCaption';
 import { useAiRequest } from '../consent/useAiRequest';
-import { leaveScreen } from '../navigation/BackButton';
 import { StackPage } from '../navigation/StackPage';
+import { useLeaveScreen } from '../navigation/useLeaveScreen';
 
 /** Shows the photo before it is stored or sent. */
 export function ScanReviewScreen(): ReactNode {
+  const leaveScreen = useLeaveScreen();
   // A copy, so that the photo stays visible during the transition after the store has dropped it.
   const [draft] = useState(useDraftStore.getState().scanDraft);
   const { submitRequest, consentSheetProps } = useAiRequest({

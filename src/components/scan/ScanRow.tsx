@@ -48,7 +48,7 @@ export function ScanRow({ scanId }: ScanRowProps): ReactNode {
   return (
     <Tappable
       className="flex-row items-center gap-3 py-2"
-      onPress={() => router.push(`/scan-result/${scanId}`)}
+      onPress={() => router.navigate(`/scan-result/${scanId}`)}
     >
       <Image
         testID="scan-thumbnail"

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { FlatRow } from '@/design-system/FlatRow';
-import { Icon, type IconName } from '@/design-system/Icon';
+import { type IconName } from '@/design-system/Icon';
+import { SelectionRow } from '@/design-system/SelectionRow';
 import { Sheet } from '@/design-system/Sheet';
-import { COLORS } from '@/design-system/tokens';
 import { Typography } from '@/design-system/Typography';
 
 type ChoiceRowProps<Value> = {
@@ -43,20 +43,16 @@ export function ChoiceRow<Value extends string>({
       />
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <View accessibilityRole="radiogroup">
-          {options.map((option) => {
-            const isSelected = option.value === value;
-            return (
-              <FlatRow
-                key={option.value}
-                label={option.label}
-                labelColor={isSelected ? 'accent' : 'primary'}
-                trailing={isSelected ? <Icon name="check" color={COLORS.accent} /> : null}
-                accessibilityRole="radio"
-                accessibilityState={{ checked: isSelected }}
-                onPress={() => selectValue(option.value)}
-              />
-            );
-          })}
+          {options.map((option) => (
+            <SelectionRow
+              key={option.value}
+              label={option.label}
+
+              accessibilityRole="radio"
+              isSelected={option.value === value}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
         </View>
         {notice ? (
           <Typography variant="caption" color="secondary" className="mt-2">

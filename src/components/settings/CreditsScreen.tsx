@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { FlatRow } from '@/design-system/FlatRow';
-import { Icon } from '@/design-system/Icon';
 import { Section } from '@/design-system/Section';
 import { Typography } from '@/design-system/Typography';
-import { useLinks } from '@/hooks/useLinks';
 import { joinDetails } from '@/i18n/bidirectionalText';
 import { formatMessage } from '@/i18n/formatMessage';
 
 import { StackPage } from '../navigation/StackPage';
+import { SourceRow } from '../sources/SourceRow';
 
 const SOURCES = {
   openStreetMap: { licence: 'ODbL 1.0', url: 'https://www.openstreetmap.org/copyright' },
@@ -27,15 +25,12 @@ const SOURCES = {
 type CreditRowProps = { source: keyof typeof SOURCES };
 
 function CreditRow({ source }: CreditRowProps): ReactNode {
-  const { openUrl } = useLinks();
   const { licence, url } = SOURCES[source];
   return (
-    <FlatRow
-      label={formatMessage(`settings.credits.${source}.name`)}
+    <SourceRow
+      name={formatMessage(`settings.credits.${source}.name`)}
       description={joinDetails([formatMessage(`settings.credits.${source}.use`), licence])}
-      trailing={<Icon name="external-link" size={16} />}
-      accessibilityRole="link"
-      onPress={() => openUrl(url)}
+      url={url}
     />
   );
 }

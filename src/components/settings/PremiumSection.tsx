@@ -29,7 +29,7 @@ export function PremiumSection(): ReactNode {
           icon="star"
           label={formatMessage('settings.premium.upgrade')}
           description={description}
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       )}
       <FlatRow

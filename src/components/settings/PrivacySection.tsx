@@ -35,7 +35,7 @@ export function PrivacySection(): ReactNode {
       <FlatRow
         icon="shield"
         label={formatMessage('privacy.title')}
-        onPress={() => router.push('/privacy')}
+        onPress={() => router.navigate('/privacy')}
       />
       <ClearDataRow />
     </Section>

@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
           <FlatRow
             icon="book-open"
             label={formatMessage('settings.credits.title')}
-            onPress={() => router.push('/credits')}
+            onPress={() => router.navigate('/credits')}
           />
           <FlatRow icon="info" label={formatMessage('settings.version')} value={appVersion} />
         </Section>

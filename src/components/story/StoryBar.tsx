@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { RoundButton } from '@/design-system/RoundButton';
 import { Tappable } from '@/design-system/Tappable';
+import { MAX_CONTROL_FONT_SCALE } from '@/design-system/tokens';
 import { Typography } from '@/design-system/Typography';
 import { formatMessage } from '@/i18n/formatMessage';
 import { useServices } from '@/services/servicesContext';
@@ -28,15 +29,24 @@ export function StoryBar(): ReactNode {
     >
       <Tappable
         accessibilityHint={formatMessage('story.open', { name: place.name })}
-        className="flex-1 flex-row items-center gap-3"
+        className="flex-1 flex-row items-center gap-3 pe-2"
         onPress={() => router.navigate(`/place/${place.id}`)}
       >
         <Thumbnail url={place.cardPhotos[0]} category={place.category} />
         <View className="flex-1">
-          <Typography variant="bodyStrong" numberOfLines={1}>
+          <Typography
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {place.name}
           </Typography>
-          <Typography variant="caption" color="secondary" numberOfLines={1}>
+          <Typography
+            variant="caption"
+            color="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {formatMessage('story.progress', {
               current: paragraphIndex + 1,
               total: story.paragraphs.length,

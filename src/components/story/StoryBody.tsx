@@ -1,8 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { PillButton } from '@/design-system/PillButton';
 import { Skeleton, SkeletonBlock } from '@/design-system/Skeleton';
 import { Typography } from '@/design-system/Typography';
 import { isolateText } from '@/i18n/bidirectionalText';
@@ -16,9 +13,9 @@ import { RequestFailure } from '../feedback/RequestFailure';
 
 type StoryBodyProps = { place: Place; placeStory: PlaceStory };
 
-/** The transcript, or what stands between the user and it. */
+/** The transcript, or the reason that there is none yet. */
 export function StoryBody({ place, placeStory }: StoryBodyProps): ReactNode {
-  const { access, track, isLoading, error, retry, playFreeStory } = placeStory;
+  const { access, track, isLoading, error, retry } = placeStory;
   if (track) {
     return (
       <>
@@ -37,20 +34,9 @@ export function StoryBody({ place, placeStory }: StoryBodyProps): ReactNode {
     );
   }
   const city = isolateText(place.cityName);
-  return access === 'freeOffer' ? (
-    <View className="gap-3">
-      <Typography color="secondary">{formatMessage('story.freeOffer', { city })}</Typography>
-      <PillButton icon="play" label={formatMessage('story.playFree')} onPress={playFreeStory} />
-    </View>
-  ) : (
-    <View className="gap-3">
-      <Typography color="secondary">{formatMessage('story.locked', { city })}</Typography>
-      <PillButton
-        variant="outlined"
-        icon="lock"
-        label={formatMessage('story.unlock')}
-        onPress={() => router.push('/paywall?reason=story')}
-      />
-    </View>
+  return (
+    <Typography color="secondary">
+      {formatMessage(access === 'freeOffer' ? 'story.freeOffer' : 'story.locked', { city })}
+    </Typography>
   );
 }

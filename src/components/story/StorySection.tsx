@@ -7,12 +7,11 @@ import type { Place } from '@contract/places';
 import { PlayButton } from './PlayButton';
 import { SpeedChip } from './SpeedChip';
 import { StoryBody } from './StoryBody';
-import { usePlaceStory } from './usePlaceStory';
+import type { PlaceStory } from './usePlaceStory';
 
-type StorySectionProps = { place: Place };
+type StorySectionProps = { place: Place; placeStory: PlaceStory };
 
-export function StorySection({ place }: StorySectionProps): ReactNode {
-  const placeStory = usePlaceStory(place);
+export function StorySection({ place, placeStory }: StorySectionProps): ReactNode {
   const controls = placeStory.track && (
     <>
       <SpeedChip />

@@ -23,8 +23,8 @@ function Paragraph({ track, index }: ParagraphProps): ReactNode {
   const isSpoken = usePlaybackStore(({ isPlaying }) => isPlaying && isCurrent);
 
   useEffect(() => {
-    if (isSpoken && viewRef.current) revealParagraph?.(viewRef.current);
-  }, [isSpoken, revealParagraph]);
+    if (isSpoken && viewRef.current) revealParagraph?.(viewRef.current, index);
+  }, [index, isSpoken, revealParagraph]);
 
   return (
     <View ref={viewRef} collapsable={false}>

@@ -1,8 +1,12 @@
 import { createContext, type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 
+import { areRangesOverlapping, getCenteringDistance } from './transcriptScroll';
+
 /** Scrolls a paragraph of the transcript into view. */
-export const RevealParagraphContext = createContext<((paragraph: View) => void) | null>(null);
+export const RevealParagraphContext = createContext<
+  ((paragraph: View, index: number) => void) | null
+>(null);
 
 type TranscriptScrollViewProps = PropsWithChildren<{
   /** The height of a bar that overlays the top of the scroll view. */
@@ -10,7 +14,10 @@ type TranscriptScrollViewProps = PropsWithChildren<{
   onScroll?: ScrollViewProps['onScroll'];
 }>;
 
-/** A scroll view that centres the spoken paragraph of a transcript inside it. */
+/**
+ * A scroll view that centres the spoken paragraph of a transcript inside it. After the user has
+ * scrolled away, it follows again once a spoken paragraph is in view or the story restarts.
+ */
 export function TranscriptScrollView({
   coveredTopHeight = 0,
   onScroll,
@@ -19,16 +26,23 @@ export function TranscriptScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportHeightRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
   const isDraggingRef = useRef(false);
+  const isFollowingRef = useRef(true);
 
   const revealParagraph = useCallback(
-    (paragraph: View) => {
+    (paragraph: View, index: number) => {
       if (!contentRef.current || isDraggingRef.current) return;
       paragraph.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const spareHeight = Math.max(0, viewportHeightRef.current - coveredTopHeight - height);
-        scrollViewRef.current?.scrollTo({
-          y: Math.max(0, top - coveredTopHeight - spareHeight / 2),
-        });
+        const range = { top, height };
+        const viewport = {
+          top: scrollOffsetRef.current + coveredTopHeight,
+          height: viewportHeightRef.current - coveredTopHeight,
+        };
+        if (index === 0 || areRangesOverlapping(range, viewport)) isFollowingRef.current = true;
+        if (!isFollowingRef.current) return;
+        const offset = scrollOffsetRef.current + getCenteringDistance(range, viewport);
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, offset) });
       });
     },
     [coveredTopHeight],
@@ -37,10 +51,17 @@ export function TranscriptScrollView({
   return (
     <ScrollView
       ref={scrollViewRef}
-      onScroll={onScroll}
+      testID="transcript-scroll-view"
+      onScroll={(event) => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
       scrollEventThrottle={32}
       onLayout={({ nativeEvent }) => (viewportHeightRef.current = nativeEvent.layout.height)}
-      onScrollBeginDrag={() => (isDraggingRef.current = true)}
+      onScrollBeginDrag={() => {
+        isDraggingRef.current = true;
+        isFollowingRef.current = false;
+      }}
       onScrollEndDrag={() => (isDraggingRef.current = false)}
     >
       <View ref={contentRef} collapsable={false}>

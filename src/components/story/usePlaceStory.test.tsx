@@ -31,7 +31,7 @@ test('the free story starts playing once it has loaded', async () => {
 test('a second story in the city opens the paywall and sends no request', async () => {
   const services = await spendFreeStory();
   await relaunchApp(services, '/place/pantheon');
-  await pressControl('Unlock with Premium');
+  await pressControl('Unlock this story');
   expect(screen).toHavePathname('/paywall');
   expect(services.guideApi.requestLog).not.toContain('getStory');
 });

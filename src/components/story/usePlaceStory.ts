@@ -5,10 +5,14 @@ import { loadRecord, STORY_SOURCE } from '@/api/recordSources';
 import { claimFreeStory, readStoryAccess } from '@/database/freeStoryRepository';
 import type { StoryAccess } from '@/domain/storyAccess';
 import { useLocalMutation, useLocalQuery } from '@/hooks/localData';
+import { formatMessage } from '@/i18n/formatMessage';
 import { useServices } from '@/services/servicesContext';
 import { playStory } from '@/services/storyPlayer';
 import { type StoryTrack, usePlaybackStore } from '@/store/playbackStore';
+import { showSnackbar } from '@/store/snackbarStore';
 import type { Place } from '@contract/places';
+
+import { describeRequestFailure } from '../feedback/RequestFailure';
 
 export type PlaceStory = {
   /** Undefined until it has been read. */
@@ -45,6 +49,9 @@ export function usePlaceStory(place: Place): PlaceStory {
       const isClaimed = await claim.mutateAsync(place).catch(() => false);
       if (isClaimed) void playStory(services.speech, { place, story });
     },
+    // The story section, which also shows the failure, may be scrolled out of view.
+    onError: (error) =>
+      showSnackbar(`${formatMessage('story.loadFailed')} ${describeRequestFailure(error)}`),
   });
 
   const story = isUnlocked ? (loadedStory ?? record.value) : undefined;

@@ -33,7 +33,7 @@ function ProgressCard({ progress }: ProgressCardProps): ReactNode {
           accessibilityLabel={formatMessage('walk.continueWalk', { title })}
           accessibilityHint={caption}
           className="flex-1 flex-row items-center gap-3"
-          onPress={() => router.push(`/walk-mode/${id}`)}
+          onPress={() => router.navigate(`/walk-mode/${id}`)}
         >
           <View className="flex-1">
             <Typography variant="captionStrong" color="walk">

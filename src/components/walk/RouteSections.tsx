@@ -29,7 +29,9 @@ export function RouteSections({ walk, plan, currentIndex }: RouteSectionsProps):
         <FlatRow
           icon="navigation"
           label={formatMessage('walk.directionsToStart')}
-          onPress={() => router.push(`/directions/${walk.stops[0].id}?stepFree=${walk.isStepFree}`)}
+          onPress={() =>
+            router.navigate(`/directions/${walk.stops[0].id}?stepFree=${walk.isStepFree}`)
+          }
         />
       </Section>
       {plan ? (

@@ -31,7 +31,7 @@ function StopRow({ stop, stopNumber, isCurrent }: StopRowProps): ReactNode {
           <Thumbnail url={stop.cardPhotos[0]} category={stop.category} />
         </>
       }
-      onPress={() => router.push(`/place/${stop.id}`)}
+      onPress={() => router.navigate(`/place/${stop.id}`)}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Tag } from '@/design-system/Tag';
 import { Typography } from '@/design-system/Typography';
 import { formatDistance, formatDuration } from '@/domain/measurements';
 import { formatMessage } from '@/i18n/formatMessage';
+import { getTextAlignment } from '@/i18n/textAlignment';
 import { usePreferenceStore } from '@/store/preferenceStore';
 import type { Walk } from '@contract/walks';
 
@@ -33,7 +34,11 @@ export function WalkIntroduction({ walk, isFinished }: WalkIntroductionProps): R
         )}
         {isFinished && <Tag color="open" icon="check" label={formatMessage('walk.finished')} />}
       </View>
-      {walk.description !== null && <Typography color="secondary">{walk.description}</Typography>}
+      {walk.description !== null && (
+        <Typography color="secondary" align={getTextAlignment(walk.description)}>
+          {walk.description}
+        </Typography>
+      )}
       <View>
         <FlatRow
           icon="map"

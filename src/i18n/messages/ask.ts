@@ -14,8 +14,8 @@ export const askMessages = defineMessages({
     unlimited: 'Unlimited questions with Premium',
     introduction: {
       cityTitle: 'What would you like to know?',
-      cityDescription: 'Ask for a detour, somewhere to eat or practical advice in %{name}.',
-      placeTitle: 'Curious about %{name}?',
+      cityDescription: 'Ask for a detour, somewhere to eat or practical advice in %{city}.',
+      placeTitle: 'Curious about this place?',
       placeDescription: 'Ask about its history, the best time to go or what else is nearby.',
     },
     noCity: {
@@ -35,7 +35,6 @@ export const askMessages = defineMessages({
     consent: {
       title: 'Rawi answers with AI',
       description: 'To answer questions and explain photos, Rawi sends these to %{provider}:',
-      unnamedProvider: 'an AI provider',
       questions: 'Your question and your last few messages',
       photos: 'The photos you choose to scan',
       location: 'The places near you, if location is on',
@@ -65,8 +64,8 @@ export const askMessages = defineMessages({
     unlimited: 'أسئلة بلا حدود مع بريميوم',
     introduction: {
       cityTitle: 'ماذا تودّ أن تعرف؟',
-      cityDescription: 'اسأل عن مكان يستحق الزيارة أو مطعم أو نصيحة عملية في %{name}.',
-      placeTitle: 'لديك سؤال عن %{name}؟',
+      cityDescription: 'اسأل عن مكان يستحق الزيارة أو مطعم أو نصيحة عملية في %{city}.',
+      placeTitle: 'لديك سؤال عن هذا المكان؟',
       placeDescription: 'اسأل عن تاريخ المكان أو أنسب وقت لزيارته أو ما حوله.',
     },
     noCity: {
@@ -86,7 +85,6 @@ export const askMessages = defineMessages({
     consent: {
       title: 'راوي يستعين بالذكاء الاصطناعي',
       description: 'للإجابة عن أسئلتك وشرح صورك، يرسل راوي ما يلي إلى %{provider}:',
-      unnamedProvider: 'مزوّد خدمة ذكاء اصطناعي',
       questions: 'سؤالك ورسائلك الأخيرة',
       photos: 'الصور التي تطلب قراءتها',
       location: 'الأماكن القريبة منك إن كان الموقع مفعّلًا',

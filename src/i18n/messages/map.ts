@@ -10,7 +10,6 @@ export const mapMessages = defineMessages({
     noCity: {
       title: 'Where shall we look?',
       description: 'Pick a city or allow location, and its places appear on the map.',
-      search: 'Pick a city',
     },
   },
   ar: {
@@ -29,7 +28,6 @@ export const mapMessages = defineMessages({
     noCity: {
       title: 'من أين نبدأ؟',
       description: 'اختر مدينة أو اسمح بالوصول إلى موقعك لتظهر الأماكن على الخريطة.',
-      search: 'اختر مدينة',
     },
   },
 });

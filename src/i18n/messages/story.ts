@@ -10,11 +10,13 @@ export const storyMessages = defineMessages({
     speed: 'Speed %{rate}',
     progress: 'Paragraph %{current} of %{total}',
     paragraphHint: 'Plays from this paragraph',
+    listen: 'Listen to the story',
+    loadFailed: "Couldn't load the story.",
     playFree: 'Play my free story',
     freeOffer: 'Your first story in %{city} is free, and stays yours.',
-    unlock: 'Unlock with Premium',
+    unlock: 'Unlock this story',
     locked: "You've had your free story in %{city}. Premium opens them all.",
-    credit: 'Written by AI from %{sources}.',
+    credit: 'Written by AI. Sources: %{sources}',
     problems: {
       noVoice:
         "This phone has no English voice. Install one in your phone's text-to-speech settings. You can still read the story.",
@@ -31,11 +33,13 @@ export const storyMessages = defineMessages({
     speed: 'السرعة %{rate}',
     progress: 'الفقرة %{current} من %{total}',
     paragraphHint: 'يبدأ التشغيل من هذه الفقرة',
+    listen: 'استمع إلى الحكاية',
+    loadFailed: 'تعذّر تحميل الحكاية.',
     playFree: 'شغّل حكايتي المجانية',
     freeOffer: 'حكايتك الأولى في %{city} مجانية، وتبقى لك.',
-    unlock: 'افتحها مع بريميوم',
+    unlock: 'افتح الحكاية مع بريميوم',
     locked: 'استخدمت حكايتك المجانية في %{city}. بريميوم يفتح كل الحكايات.',
-    credit: 'كتبها الذكاء الاصطناعي اعتمادًا على %{sources}.',
+    credit: 'كتبها الذكاء الاصطناعي. المصادر: %{sources}',
     problems: {
       noVoice:
         'لا يوجد صوت عربي على هذا الهاتف. ثبّت صوتًا من إعدادات تحويل النص إلى كلام. ما زال بإمكانك قراءة الحكاية.',

@@ -7,18 +7,20 @@ import { MAX_CONTROL_FONT_SCALE } from '@/design-system/tokens';
 import { Typography } from '@/design-system/Typography';
 import { describeProgress, type WalkProgress } from '@/domain/walkProgress';
 import { formatMessage } from '@/i18n/formatMessage';
+import { getTextAlignment } from '@/i18n/textAlignment';
 import { usePlaybackStore } from '@/store/playbackStore';
 
-import { NextLeg } from './NextLeg';
-import { PreciseLocationRow } from './PreciseLocationRow';
 import { useIsCompactHeight } from '../../map/RoutePage';
 import { PlayButton } from '../../story/PlayButton';
 import { StoryBar } from '../../story/StoryBar';
 import { StoryBody } from '../../story/StoryBody';
+import { StoryButton } from '../../story/StoryButton';
 import { TranscriptScrollView } from '../../story/TranscriptScrollView';
 import { usePlaceStory } from '../../story/usePlaceStory';
 import { ProgressSegments } from '../ProgressSegments';
 import type { WalkLeg } from '../useWalkLegs';
+import { NextLeg } from './NextLeg';
+import { PreciseLocationRow } from './PreciseLocationRow';
 
 type StopPanelProps = {
   progress: WalkProgress;
@@ -31,6 +33,7 @@ type StopPanelProps = {
 export function StopPanel({ progress, nextLeg, onFinishEarly }: StopPanelProps): ReactNode {
   const stop = progress.walk.stops[progress.currentIndex];
   const placeStory = usePlaceStory(stop);
+  const hasStory = stop.storyId !== null;
   const isOtherStoryInProgress = usePlaybackStore(
     ({ track, hasFinished }) => track?.place.id !== stop.id && !hasFinished,
   );
@@ -65,15 +68,22 @@ export function StopPanel({ progress, nextLeg, onFinishEarly }: StopPanelProps):
         <View className="px-margin">
           <PreciseLocationRow />
           {isCompact && nextLegRows}
-          {!placeStory.track && stop.description !== null && (
-            <Typography className="mb-2">{stop.description}</Typography>
+          {hasStory && placeStory.access !== 'unlocked' && (
+            <View className="my-2">
+              <StoryButton placeStory={placeStory} />
+            </View>
           )}
-          {stop.storyId !== null && <StoryBody place={stop} placeStory={placeStory} />}
+          {hasStory && <StoryBody place={stop} placeStory={placeStory} />}
+          {!placeStory.track && stop.description !== null && (
+            <Typography align={getTextAlignment(stop.description)} className="mt-2">
+              {stop.description}
+            </Typography>
+          )}
           <View className="mt-2">
             <FlatRow
               icon="info"
               label={formatMessage('walk.aboutStop')}
-              onPress={() => router.push(`/place/${stop.id}`)}
+              onPress={() => router.navigate(`/place/${stop.id}`)}
             />
             {nextLeg && (
               <FlatRow

@@ -11,18 +11,19 @@ import { closeStory } from '@/services/storyPlayer';
 import { usePlaybackStore } from '@/store/playbackStore';
 import { changeProgress } from '@/store/walkStore';
 
-import { AutoPlaySwitch } from './AutoPlaySwitch';
-import { StopPanel } from './StopPanel';
 import { RoutePage } from '../../map/RoutePage';
-import { leaveScreen } from '../../navigation/BackButton';
+import { useLeaveScreen } from '../../navigation/useLeaveScreen';
 import { FinishEarlyDialog } from '../FinishEarlyDialog';
 import { useFinishWalk } from '../useFinishWalk';
 import { useWalkLegs } from '../useWalkLegs';
 import { createLegLines, createStopPins } from '../walkOverlays';
+import { AutoPlaySwitch } from './AutoPlaySwitch';
+import { StopPanel } from './StopPanel';
 
 type WalkModeProps = { progress: WalkProgress };
 
 export function WalkMode({ progress }: WalkModeProps): ReactNode {
+  const leaveScreen = useLeaveScreen();
   const { database, speech } = useServices();
   const { currentIndex } = progress;
   const walk = applyLatestContent(progress.walk, useWalk(progress.walk.id).value);

@@ -83,7 +83,7 @@ describe('stories', () => {
     await pressControl('Play my free story');
     await pressControl('Next');
     expect(screen.getByText('About Trevi Fountain.')).toBeOnTheScreen();
-    expect(screen.getByText('Unlock with Premium')).toBeOnTheScreen();
+    expect(screen.getByText('Unlock this story')).toBeOnTheScreen();
   });
 });
 

@@ -29,8 +29,10 @@ export function useAutoPlay(): AutoPlay {
   async function enableAutoPlay(): Promise<void> {
     const position = useLocationStore.getState().position ?? (await requestPosition());
     if (!position || useLocationStore.getState().permission !== 'precise') return;
-    const isSaved = await savePreferences(services.database, { isAutoPlayEnabled: true });
-    if (isSaved) showSnackbar(formatMessage('walk.autoPlay.enabled'));
+    await savePreferences(services.database, { isAutoPlayEnabled: true });
+    // A failed write or a failed start has already reverted the preference and shown its message.
+    if (!usePreferenceStore.getState().isAutoPlayEnabled) return;
+    showSnackbar(formatMessage('walk.autoPlay.enabled'));
   }
 
   return {
