@@ -28,7 +28,7 @@ export function projectPosition({ lat, lng }: Position, zoom: number): WorldPoin
   return { x: (0.5 + lng / 360) * worldSize, y: (0.5 - mercatorY / (2 * Math.PI)) * worldSize };
 }
 
-export function unprojectPoint({ x, y }: WorldPoint, zoom: number): Position {
+function unprojectPoint({ x, y }: WorldPoint, zoom: number): Position {
   const worldSize = TILE_SIZE * 2 ** zoom;
   const mercatorY = (0.5 - y / worldSize) * 2 * Math.PI;
   return {

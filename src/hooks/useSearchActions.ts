@@ -66,7 +66,7 @@ export function useSearchActions(): SearchActions {
     openPlace(place) {
       recordSearch(place.name);
       cancelEditing();
-      router.push(`/place/${place.id}`);
+      router.navigate(`/place/${place.id}`);
     },
     async showNearMe() {
       if (!(await requestPosition())) return;

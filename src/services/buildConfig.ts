@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 
 /** The values that the app configuration puts in `extra` at build time. */
-export type BuildSettings = {
+type BuildSettings = {
   apiUrl: string;
   privacyPolicyUrl?: string;
   /** The operator of the language model, named when the app asks for consent. */
