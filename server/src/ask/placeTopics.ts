@@ -12,7 +12,7 @@ function defineTopic(terms: string, keywords: string): PlaceTopic {
   return { terms: terms.split(' '), keywords: createWordSet(keywords) };
 }
 
-/** The category `cafe` includes bars and ice cream shops. */
+/** The category `cafe` includes ice cream shops, and a guide file may give it to a bar. */
 function restrictToCoffeeShops(topic: PlaceTopic): PlaceTopic {
   return { ...topic, excludedTerms: ['#bar', '#cream'] };
 }

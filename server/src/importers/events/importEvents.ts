@@ -6,7 +6,7 @@ import { findRawValue, readCalendarFile } from './calendarFile';
 import { type CalendarImport, createSeriesChanges, type EventChanges } from './eventRows';
 import { removeUnlistedSeries, saveEventChanges } from './eventStorage';
 import { createVenueFinder } from './venueFinder';
-import { findCityRow } from '../../cities/cityRepository';
+import { requireCityRow } from '../../cities/cityRepository';
 import type { Database } from '../../database/database';
 import {
   countSkipped,
@@ -69,8 +69,7 @@ export async function importEvents(
   { cityId, from = new Date(), hasTicketLinks, onProgress }: EventImportOptions,
   filePaths: string[],
 ): Promise<ImportSummary> {
-  const city = await findCityRow(database, cityId);
-  if (!city) throw new Error(`--city: no city has the ID ${cityId}`);
+  const city = await requireCityRow(database, cityId, '--city');
   const inCityZone = { in: tz(city.time_zone) };
   const firstDay = startOfDay(
     typeof from === 'string' ? parseISO(from, inCityZone) : from,

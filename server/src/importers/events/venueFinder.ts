@@ -3,6 +3,7 @@ import { calculateDistanceMeters } from '@contract/distance';
 
 import type { CityRow } from '../../cities/cityTables';
 import type { Database } from '../../database/database';
+import { listPlaceNames } from '../../places/placePresenter';
 import type { PlaceRow } from '../../places/placeTables';
 import { findPlaceRowsByWords, findPlaceRowsNear } from '../../search/placeLookup';
 import { splitSearchWords } from '../../text/foldText';
@@ -22,10 +23,8 @@ function normalizeName(name: string): string {
   return splitSearchWords(name).join(' ').replace(/^the /, '');
 }
 
-function listNames(place: PlaceRow): string[] {
-  return [place.local_name, place.name_en ?? '', place.name_ar ?? '', ...place.alternate_names]
-    .map(normalizeName)
-    .filter(Boolean);
+function listNormalizedNames(place: PlaceRow): string[] {
+  return listPlaceNames(place).map(normalizeName).filter(Boolean);
 }
 
 function containsPhrase(text: string, phrase: string): boolean {
@@ -44,7 +43,7 @@ async function findByEqualName(
     words: name.split(' '),
     limit: CANDIDATE_LIMIT,
   });
-  const matches = candidates.filter((place) => listNames(place).includes(name));
+  const matches = candidates.filter((place) => listNormalizedNames(place).includes(name));
   if (!position) return matches.length === 1 ? matches[0] : undefined;
   return matches
     .filter((place) => calculateDistanceMeters(position, place) <= EQUAL_NAME_RADIUS_METERS)
@@ -66,7 +65,7 @@ async function findByPartialName(
     limit: CANDIDATE_LIMIT,
   });
   return candidates.find((place) =>
-    listNames(place).some(
+    listNormalizedNames(place).some(
       (placeName) => containsPhrase(placeName, name) || containsPhrase(name, placeName),
     ),
   );

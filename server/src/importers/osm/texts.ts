@@ -5,15 +5,12 @@ import type { Tags } from './pbf/primitiveBlock';
 import type { Localized } from '../../places/placeTables';
 import { hasArabicLetter } from '../../text/localizedText';
 import { mapLanguages } from '../place-records/mergeTexts';
-import type { PlaceRecord } from '../place-records/placeRecord';
+import { MIN_STORY_SOURCE_LENGTH, type PlaceRecord } from '../place-records/placeRecord';
 
 type Texts = Pick<PlaceRecord, 'texts' | 'storySource' | 'hasUnpricedFee'>;
 
 const FREE_ENTRY_TEXT = { en: 'Free', ar: 'مجانًا' };
 const CURRENCY_SYMBOLS: Record<string, string> = { EUR: '€', GBP: '£', JPY: '¥' };
-
-/** Less text than this is a label, not material for a story. */
-const MIN_STORY_SOURCE_LENGTH = 100;
 
 const LANGUAGE_TESTS: Record<Language, (text: string) => boolean> = {
   en: (text) => /(^| )(the|and|with|from) /i.test(text) && !/ (und|der|mit|et|di|ja|y) /.test(text),

@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 
 import { MANIFEST_COLUMNS } from './photoManifest';
-import { findCityRow } from '../../cities/cityRepository';
+import { requireCityRow } from '../../cities/cityRepository';
 import type { Database } from '../../database/database';
 
 /**
@@ -13,9 +13,7 @@ export async function createMissingPhotoManifest(
   database: Database,
   { cityId, limit }: { cityId: string; limit: number },
 ): Promise<string> {
-  if (!(await findCityRow(database, cityId))) {
-    throw new Error(`--city: no city has the ID ${cityId}`);
-  }
+  await requireCityRow(database, cityId, '--city');
   const places = await database
     .selectFrom('places')
     .select((builder) => [

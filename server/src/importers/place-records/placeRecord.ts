@@ -4,6 +4,9 @@ import type { PlaceCategory } from '@contract/places';
 import type { Localized, PlaceText } from '../../places/placeTables';
 import { SOURCE_KINDS, type SourceKind } from '../../sourceKinds';
 
+/** Less text than this is a label, not material for a story. */
+export const MIN_STORY_SOURCE_LENGTH = 100;
+
 /** What one source says about one place. Records of the same place merge into one `places` row. */
 export type PlaceRecord = {
   sourceKind: SourceKind;

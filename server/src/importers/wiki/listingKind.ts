@@ -38,7 +38,7 @@ const DEFAULT_KINDS: Record<ListingType, PlaceKind> = {
   do: { category: 'experience', placeType: 'attraction' },
   buy: { category: 'market', placeType: 'shop' },
   eat: { category: 'restaurant', placeType: 'restaurant' },
-  drink: { category: 'cafe', placeType: 'bar' },
+  drink: { category: 'restaurant', placeType: 'bar' },
 };
 
 export function classifyListing(type: ListingType, names: string[]): PlaceKind {

@@ -1,10 +1,8 @@
 import { convertListingHours } from './listingHours';
 import { convertToParagraphs, convertToPlainText, truncateParagraphs } from './plainText';
-import type { PlaceRecord } from '../place-records/placeRecord';
+import { MIN_STORY_SOURCE_LENGTH, type PlaceRecord } from '../place-records/placeRecord';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
-/** Less text than this is a label, not material for a story. */
-const MIN_STORY_SOURCE_LENGTH = 100;
 const MAX_ADVICE_COUNT = 3;
 const MAX_TIP_LENGTH = 250;
 
@@ -29,6 +27,11 @@ function isAdvice(sentence: string): boolean {
   );
 }
 
+/** Removes a currency sign that has no amount, as in `€Free`. */
+function readFeeText(price: string | undefined): string | undefined {
+  return convertToPlainText(price)?.replace(/^\p{Sc} ?(?=\p{L})/u, '');
+}
+
 /** Reads a listing's content, directions, price and hours. Sentences of advice become tips. */
 export function readListingText(
   parameters: Map<string, string>,
@@ -51,7 +54,7 @@ export function readListingText(
     texts: {
       en: {
         description,
-        feeText: convertToPlainText(parameters.get('price')),
+        feeText: readFeeText(parameters.get('price')),
         hoursText: openingHours ? undefined : hoursText,
         tips: tips.length > 0 ? tips : undefined,
       },

@@ -19,6 +19,14 @@ test('converts a currency template in the price', () => {
   expect(readSight('price={{EUR|10}}').texts.en.feeText).toBe('€10');
 });
 
+test('removes a currency sign that has no amount', () => {
+  expect(readSight('price=€Free').texts.en.feeText).toBe('Free');
+});
+
+test('gives a bar the category restaurant', () => {
+  expect(readRecords(`* {{drink|name=Notte|${POSITION}}}`)[0].category).toBe('restaurant');
+});
+
 test('credits the page of the listing', () => {
   expect(readSight().source).toMatchObject({
     url: 'https://en.wikivoyage.org/wiki/Rome/Old_Town',
