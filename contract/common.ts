@@ -22,7 +22,10 @@ export const idSchema = z
 
 export const idParametersSchema = z.object({ id: idSchema });
 
-export const dateTimeSchema = z.iso.datetime({ offset: true });
+export const dateTimeSchema = z.iso.datetime({
+  offset: true,
+  error: 'must be an ISO time with seconds and an offset, such as 2027-01-12T09:00:00+01:00',
+});
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
@@ -52,7 +55,6 @@ const photoCreditSchema = z.object({
   licence: z.string(),
   sourceUrl: z.string().nullable(),
 });
-export type PhotoCredit = z.infer<typeof photoCreditSchema>;
 
 /** The three arrays are parallel. */
 export const gallerySchema = z.object({
