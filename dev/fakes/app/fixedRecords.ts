@@ -37,7 +37,7 @@ export const OSLO: CitySummary = {
 /** A Wednesday, at 11:00 in Rome. */
 export const FIXED_NOW = '2027-01-13T10:00:00.000Z';
 
-export function createGallery(...names: string[]): Gallery {
+function createGallery(...names: string[]): Gallery {
   return {
     photos: names.map((name) => `/photos/${name}-full.webp`),
     cardPhotos: names.map((name) => `/photos/${name}-card.webp`),
