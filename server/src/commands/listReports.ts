@@ -1,5 +1,6 @@
 import { program } from 'commander';
 
+import { parseDayCount } from '../command-line/parseDayCount';
 import { parsePositiveInteger } from '../command-line/parsePositiveInteger';
 import { runProgram } from '../command-line/runProgram';
 import { withDatabase } from '../command-line/withDatabase';
@@ -9,7 +10,7 @@ import { listReports } from '../reports/reportRepository';
 program
   .name('npm run list:reports --')
   .description('Prints the reports on answers, explanations and stories as CSV, newest first.')
-  .option('--days <count>', 'how many days to print', parsePositiveInteger, 30)
+  .option('--days <count>', 'how many days to print', parseDayCount, 30)
   .option('--limit <count>', 'the most reports to print', parsePositiveInteger, 1000)
   .action(async ({ days, limit }: { days: number; limit: number }) => {
     const reports = await withDatabase((database) =>

@@ -53,8 +53,8 @@ test.each([
   ['other.xml', '<osm></osm>', 'root element must be <mediawiki>'],
   ['german.xml', DUMP.replace('"en"', '"de"'), 'xml:lang must be en or ar'],
   ['dictionary.xml', DUMP.replace('wikivoyage', 'wiktionary'), 'must name Wikivoyage or Wikipedia'],
-  ['plain.xml.bz2', DUMP, 'magic number'],
-  ['truncated.xml.bz2', MULTISTREAM_DUMP.subarray(0, -20), 'not a valid wiki dump'],
+  ['plain.xml.bz2', DUMP, 'truncated or corrupt'],
+  ['truncated.xml.bz2', MULTISTREAM_DUMP.subarray(0, -20), 'truncated or corrupt'],
 ])('names the file and the cause for %s', async (fileName, content, expectedCause) => {
   await expect(readPages(content, fileName)).rejects.toThrow(
     new RegExp(`${fileName}: .*${expectedCause}`),

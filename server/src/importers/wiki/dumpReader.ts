@@ -15,8 +15,12 @@ const MAX_ELEMENT_LENGTH = 16_000_000;
 function openDump(filePath: string): Readable {
   if (!/\.bz2$/i.test(filePath)) return createReadStream(filePath, 'utf8');
   const output = new PassThrough({ encoding: 'utf8' });
+  // The decoder's own error for a truncated file is a TypeError.
+  const decoder = createBzip2Decoder().once('error', (cause) =>
+    output.destroy(new Error('the bzip2 data is truncated or corrupt', { cause })),
+  );
   // `pipeline` destroys `output` with any error, so the reader of `output` receives it.
-  return pipeline(createReadStream(filePath), createBzip2Decoder(), output, () => {});
+  return pipeline(createReadStream(filePath), decoder, output, () => {});
 }
 
 /** `fields` holds the text of the latest element of each name. */
