@@ -12,6 +12,7 @@ import { createErrorHandler } from './http/errorHandler';
 import { HttpError } from './http/httpError';
 import { createRequestLog } from './http/requestLog';
 import { createStatusRouter } from './http/statusRouter';
+import { createUploadBudget } from './http/uploadBudget';
 import type { LanguageModel } from './language-model/languageModel';
 import { createPhotoRouter } from './photos/photoRouter';
 import { createPlaceRouter } from './places/placeRouter';
@@ -36,7 +37,8 @@ export type AppDependencies = {
 };
 
 const BODY_LIMIT = '100kb';
-const SCAN_BODY_LIMIT = '6mb';
+const MAX_SCAN_BODY_BYTES = 6 * 1024 * 1024;
+const MAX_CONCURRENT_SCAN_BYTES = 96 * 1024 * 1024;
 const COMPRESSION_THRESHOLD = '4kb';
 
 export function createApp(dependencies: AppDependencies): Express {
@@ -51,7 +53,11 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(createRequestLimit(dependencies));
   app.use(['/story', '/ask', '/scan', '/reports'], createModelRequestLimit(dependencies));
-  app.use('/scan', express.json({ limit: SCAN_BODY_LIMIT }));
+  app.use(
+    '/scan',
+    createUploadBudget(MAX_SCAN_BODY_BYTES, MAX_CONCURRENT_SCAN_BYTES),
+    express.json({ limit: MAX_SCAN_BODY_BYTES, inflate: false }),
+  );
   app.use(express.json({ limit: BODY_LIMIT }));
 
   app.use(
