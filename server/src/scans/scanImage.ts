@@ -8,6 +8,9 @@ const MAX_SIDE_PIXELS = 1600;
 /** The first 12 bytes of a JPEG, PNG or WebP file, in hex. No other decoder ever sees an upload. */
 const SIGNATURE_PATTERN = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 
+// The operation cache of libvips would keep uploads in memory.
+sharp.cache(false);
+
 function rejectUndecodableImage(): never {
   throw createInvalidInputError('imageBase64: the image is truncated or corrupt');
 }
