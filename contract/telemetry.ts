@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_TELEMETRY_COUNT } from './limits';
 import { TELEMETRY_NAMES } from './protocol';
 
-export const telemetryNameSchema = z.enum(TELEMETRY_NAMES);
+const telemetryNameSchema = z.enum(TELEMETRY_NAMES);
 export type TelemetryName = z.infer<typeof telemetryNameSchema>;
 
 export const telemetryBatchSchema = z.object({
