@@ -11,19 +11,21 @@ import {
   suggestResponseSchema,
 } from '@contract/search';
 
-import { CAIRO, insertCity, ROME } from './placeFixtures';
+import { CAIRO, insertCity, insertPlace, ROME } from './placeFixtures';
 import { createTestClient } from './testClient';
 import { clearTables, createTestDatabase } from './testDatabase';
 import { createCityRouter } from '../../../server/src/cities/cityRouter';
 import type { Database } from '../../../server/src/database/database';
 import type { EventRow } from '../../../server/src/events/eventTables';
 import { createPlaceRouter } from '../../../server/src/places/placeRouter';
+import type { PlaceRow } from '../../../server/src/places/placeTables';
 import { formatTitleTerms } from '../../../server/src/search/titleTerms';
 import type { WalkRow } from '../../../server/src/walks/walkTables';
 
 type SearchTestContext = {
   database: Database;
   client: supertest.Agent;
+  insertCafe: (id: string, name: string, overrides?: Partial<PlaceRow>) => Promise<void>;
   search: (query: object) => Promise<SearchResponse>;
   searchIds: (query: object) => Promise<string[]>;
   suggest: (query: object) => Promise<SuggestResponse>;
@@ -40,6 +42,21 @@ export async function setUpSearchTests(): Promise<SearchTestContext> {
     await insertCity(database, CAIRO);
   });
 
+  async function insertCafe(
+    id: string,
+    name: string,
+    overrides?: Partial<PlaceRow>,
+  ): Promise<void> {
+    await insertPlace(database, {
+      id,
+      local_name: name,
+      category: 'cafe',
+      place_type: 'cafe',
+      prominence: 150,
+      ...overrides,
+    });
+  }
+
   async function search(query: object): Promise<SearchResponse> {
     const { body } = await client.get('/places/search').query(query).expect(200);
     return searchResponseSchema.parse(body);
@@ -54,7 +71,7 @@ export async function setUpSearchTests(): Promise<SearchTestContext> {
     return (await search(query)).items.map(({ id }) => id);
   }
 
-  return { database, client, search, searchIds, suggest };
+  return { database, client, insertCafe, search, searchIds, suggest };
 }
 
 /** Inserts a walk, by default in the center of Rome. */

@@ -7,6 +7,7 @@ import { findCityMention, findMatchesInCity } from './matching/cityMention';
 import {
   type CityMatch,
   findNameMatches,
+  MAX_PLACE_COUNT,
   type NameMatches,
   type PlaceMatch,
 } from './matching/nameMatches';
@@ -67,6 +68,19 @@ async function findPlacesInMentionedCity(
   return mention?.otherWords.length ? (await findMatchesInCity(database, mention)).places : [];
 }
 
+/** `gardne` starts the name of a sight in another city, but may be a typo of a local garden. */
+async function addLocalCorrections(
+  database: Database,
+  { text, places }: NameMatches,
+  cityIds: string[],
+): Promise<PlaceMatch[]> {
+  const lacksLocalMatch =
+    cityIds.length > 0 && places.every((place) => !cityIds.includes(place.city_id));
+  if (!lacksLocalMatch || places.length === MAX_PLACE_COUNT) return places;
+  const localMatches = await findNameMatches(database, text, { cityIds, worldScopes: [] });
+  return [...places, ...localMatches.places].slice(0, MAX_PLACE_COUNT);
+}
+
 /** Suggests cities, then local places followed by sights elsewhere. */
 export async function findSuggestions(
   database: Database,
@@ -79,7 +93,9 @@ export async function findSuggestions(
   const worldScopes = getWorldScopes(text, cityIds);
   const matches = await findNameMatches(database, text, { cityIds, worldScopes });
   const places =
-    matches.places.length > 0 ? matches.places : await findPlacesInMentionedCity(database, words);
+    matches.places.length > 0
+      ? await addLocalCorrections(database, matches, cityIds)
+      : await findPlacesInMentionedCity(database, words);
   return {
     cities: filterCities(matches).map((city) => createCitySummary(city, query.lang)),
     places: places.map((place) =>

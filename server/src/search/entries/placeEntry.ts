@@ -2,7 +2,7 @@ import { listPlaceNames } from '../../places/placePresenter';
 import type { PlaceRow } from '../../places/placeTables';
 import { listSpellings, splitSearchWords } from '../../text/foldText';
 import { getAmenityMask } from '../amenityMask';
-import { getWorldScope } from '../scopes';
+import { getWorldScope, MAX_INDEXED_PREFIX_LENGTH } from '../scopes';
 
 export const INDEXED_PLACE_COLUMNS = [
   'id',
@@ -37,10 +37,24 @@ function listTags({ category, place_type, cuisines, diets }: IndexedPlace): stri
   return words.map((word) => `#${word}`);
 }
 
+function listShortPrefixes(word: string): string[] {
+  const letters = [...word].slice(0, MAX_INDEXED_PREFIX_LENGTH);
+  return letters.map((_, index) => `${letters.slice(0, index + 1).join('')}*`);
+}
+
+function formatTerms(place: IndexedPlace, nameWords: string[]): string {
+  const words = [...nameWords, ...listTags(place)];
+  const worldScope = getWorldScope(place.prominence);
+  const lexemes = new Set([
+    ...words.map((word) => `'${place.city_id}:${word}'`),
+    ...[...words, ...nameWords.flatMap(listShortPrefixes)].map((word) => `'${worldScope}:${word}'`),
+  ]);
+  return [...lexemes].join(' ');
+}
+
 export function createPlaceEntry(place: IndexedPlace): PlaceEntry {
   const spellings = [...new Set(listPlaceNames(place).flatMap(listSpellings))];
-  const words = new Set([...spellings.flatMap((name) => name.split(' ')), ...listTags(place)]);
-  const scopes = [place.city_id, getWorldScope(place.prominence)];
+  const nameWords = spellings.flatMap((name) => name.split(' '));
   return {
     id: place.id,
     city_id: place.city_id,
@@ -49,6 +63,6 @@ export function createPlaceEntry(place: IndexedPlace): PlaceEntry {
     amenity_mask: getAmenityMask(place.amenities),
     location: `(${place.lng},${place.lat})`,
     names: `| ${spellings.join(' | ')} |`,
-    terms: scopes.flatMap((scope) => [...words].map((word) => `'${scope}:${word}'`)).join(' '),
+    terms: formatTerms(place, nameWords),
   };
 }

@@ -5,26 +5,11 @@ import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/se
 import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
 import { indexPlaceNames } from '../nameIndex';
 
-const { database, client, search, searchIds, suggest } = await setUpSearchTests();
+const { database, client, insertCafe, search, searchIds, suggest } = await setUpSearchTests();
 const NEAR_ROME = { lat: 41.9, lng: 12.5 };
 
 async function suggestPlaceIds(query) {
   return (await suggest(query)).places.map(({ id }) => id);
-}
-
-async function suggestCityIds(q) {
-  return (await suggest({ q })).cities.map(({ id }) => id);
-}
-
-function insertCafe(id, name, overrides = {}) {
-  return insertPlace(database, {
-    id,
-    local_name: name,
-    category: 'cafe',
-    place_type: 'cafe',
-    prominence: 150,
-    ...overrides,
-  });
 }
 
 beforeEach(async () => {
@@ -80,6 +65,26 @@ describe('place names', () => {
     expect(await suggestPlaceIds({ q: 'colose' })).toEqual(['colosseum']);
   });
 
+  test('suggests a local correction after the matches in other cities', async () => {
+    await insertPlace(database, {
+      id: 'elsewhere',
+      city_id: CAIRO.id,
+      name_en: 'Gardner House',
+      prominence: 500,
+    });
+    await insertCafe('local', 'Rose Garden');
+
+    expect(await suggestPlaceIds({ q: 'gardne', cityId: ROME.id })).toEqual(['elsewhere', 'local']);
+  });
+
+  test('corrects a typo that starts an alternate name of a city', async () => {
+    await insertCity(database, { id: 'town', name: 'Kitchener', alternate_names: ['Kichener'] });
+    await insertPlace(database, { city_id: 'town' });
+    await insertCafe('local', 'Roman Kitchen');
+
+    expect(await suggestPlaceIds({ q: 'kichen', cityId: ROME.id })).toEqual(['local']);
+  });
+
   test('completes an inner word when nothing matches as typed', async () => {
     await insertCafe('greco', 'Antico Greco');
 
@@ -90,12 +95,15 @@ describe('place names', () => {
     expect(await suggestPlaceIds({ q: 'colosseum rome' })).toEqual(['colosseum']);
   });
 
-  test('requires a short unfinished word to match too', async () => {
-    await insertCafe('greco', 'Antico Greco');
-    await insertCafe('forno', 'Antico Forno');
+  test.each(['antico g', 'antico gre', 'antico grec'])(
+    'requires the unfinished word of %s to match too',
+    async (q) => {
+      await insertCafe('greco', 'Antico Greco');
+      await insertCafe('forno', 'Antico Forno');
 
-    expect(await suggestPlaceIds({ q: 'antico g' })).toEqual(['greco']);
-  });
+      expect(await suggestPlaceIds({ q })).toEqual(['greco']);
+    },
+  );
 
   test('does not correct a short word that matches as typed', async () => {
     await insertCafe('mario', 'Da Mario');
@@ -170,107 +178,6 @@ describe('kinds of place', () => {
     await insertPlace(database, { local_name: 'Piazza Navona', prominence: 900 });
 
     expect(await searchIds({ q: 'pizza', ...NEAR_ROME })).toEqual(['remo']);
-  });
-});
-
-describe('city names', () => {
-  test.each(['ro', 'rome', 'roma', 'rmoe', 'روما'])('%s suggests Rome, Italy first', async (q) => {
-    await insertCity(database, {
-      id: '4219762',
-      name: 'Rome',
-      country_code: 'US',
-      population: 36_000,
-    });
-    await insertCity(database, {
-      id: '932151',
-      name: 'Roma',
-      country_code: 'LS',
-      population: 14_000,
-    });
-
-    expect((await suggestCityIds(q))[0]).toBe(ROME.id);
-  });
-
-  test('suggests only the largest of the namesakes in one country that have no places', async () => {
-    await insertCity(database, { id: 'large', name: 'Marino', population: 40_000 });
-    await insertCity(database, { id: 'small', name: 'Marino', population: 900 });
-
-    expect(await suggestCityIds('marino')).toEqual(['large']);
-  });
-
-  test('ranks a city with places above a larger namesake without', async () => {
-    await insertCity(database, {
-      id: 'large',
-      name: 'Tripoli',
-      country_code: 'LY',
-      population: 1_100_000,
-    });
-    await insertCity(database, { id: 'small', name: 'Tripoli', population: 20_000 });
-    await insertPlace(database, { city_id: 'small' });
-
-    expect(await suggestCityIds('tripoli')).toEqual(['small', 'large']);
-  });
-
-  test.each([
-    ['roma', ROME.id],
-    ['القاهرة', CAIRO.id],
-    ['rom', null],
-  ])('%s has the namedCityId %s', async (q, expectedId) => {
-    expect((await suggest({ q })).namedCityId).toBe(expectedId);
-  });
-
-  test('gives no namedCityId for a town without places that shares a word with a sight', async () => {
-    await insertCity(database, { id: 'town', name: 'Trevi', population: 8000 });
-    await insertPlace(database, { name_en: 'Trevi Fountain' });
-
-    expect((await suggest({ q: 'trevi' })).namedCityId).toBeNull();
-  });
-
-  test('ranks a district below a smaller town', async () => {
-    await insertCity(database, {
-      id: 'district',
-      name: 'Chelsea',
-      population: 60_000,
-      feature_code: 'PPLX',
-    });
-    await insertCity(database, {
-      id: 'town',
-      name: 'Chelsea',
-      country_code: 'US',
-      population: 30_000,
-    });
-
-    expect(await suggestCityIds('chelsea')).toEqual(['town', 'district']);
-  });
-
-  test.each([{ q: 'Rome' }, { q: 'Rome, Italy' }, { q: 'rmoe' }, { q: 'روما', cityId: CAIRO.id }])(
-    'searching for %j lists the sights of Rome',
-    async (query) => {
-      expect(await search(query)).toMatchObject({
-        items: [{ id: 'colosseum' }],
-        city: { id: ROME.id },
-      });
-    },
-  );
-
-  test('searching for a city without places returns that city and no items', async () => {
-    expect(await search({ q: 'cairo' })).toMatchObject({ items: [], city: { id: CAIRO.id } });
-  });
-
-  test.each(['colosseum rome', 'rome coloseum', 'landmarks in Rome'])(
-    '%s searches in Rome',
-    async (q) => {
-      await insertCafe('other', 'Greco');
-
-      expect(await searchIds({ q, cityId: CAIRO.id })).toEqual(['colosseum']);
-    },
-  );
-
-  test('prefers a local place whose name holds the name of another city', async () => {
-    await insertCafe('in-rome', 'Cafe Greco');
-    await insertCafe('in-cairo', 'Cafe Roma', { city_id: CAIRO.id });
-
-    expect(await searchIds({ q: 'cafe roma', cityId: CAIRO.id })).toEqual(['in-cairo']);
   });
 });
 

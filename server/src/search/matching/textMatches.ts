@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { isTagQuery, type SearchTerm, type SearchText } from './searchText';
+import { MAX_INDEXED_PREFIX_LENGTH, WORLD_SCOPES } from '../scopes';
 import { MIN_CORRECTED_PREFIX_LENGTH } from '../typoCorrection';
 
 const WHOLE_NAME_BONUS = 300;
@@ -11,25 +12,16 @@ const MIN_LONG_WORD_LENGTH = 7;
 const LONG_WORD_TYPO_PENALTY = 200;
 const SHORT_WORD_TYPO_PENALTY = 1000;
 
-const MAX_UNINDEXED_PREFIX_LENGTH = 2;
-
 export function isOneLongWord({ terms }: SearchText): boolean {
   return terms.length === 1 && terms[0].word.length >= MIN_LONG_WORD_LENGTH;
-}
-
-/**
- * Returns the term, if any, that is checked against `names` instead of the index: a short prefix
- * matches much of the index, while each other term leaves fewer candidates to check.
- */
-function findUnindexedTerm({ terms }: SearchText): SearchTerm | undefined {
-  const maxLength = Math.min(terms.length - 1, MAX_UNINDEXED_PREFIX_LENGTH);
-  return terms.find(({ word, isPrefix }) => isPrefix && word.length <= maxLength);
 }
 
 /** Returns the `tsquery` for `terms` in `scope`. Search words and IDs hold no quote or backslash. */
 export function formatTextQuery(terms: SearchTerm[], scope: string): string {
   function formatLexeme(word: string, isPrefix: boolean): string {
-    return `'${scope}:${word}'${isPrefix ? ':*' : ''}`;
+    if (!isPrefix) return `'${scope}:${word}'`;
+    const isIndexed = word.length <= MAX_INDEXED_PREFIX_LENGTH && WORLD_SCOPES.includes(scope);
+    return isIndexed ? `'${scope}:${word}*'` : `'${scope}:${word}':*`;
   }
 
   return terms
@@ -47,15 +39,12 @@ export function formatTextQuery(terms: SearchTerm[], scope: string): string {
 
 /** Returns a FROM item with one row of `text_query` and `scope_number` for each of `scopes`. */
 export function selectScopes(text: SearchText, scopes: string[]): RawBuilder<unknown> {
-  const indexedTerms = text.terms.filter((term) => term !== findUnindexedTerm(text));
-  const textQueries = scopes.map((scope) => formatTextQuery(indexedTerms, scope));
+  const textQueries = scopes.map((scope) => formatTextQuery(text.terms, scope));
   return sql`unnest(${textQueries}::tsquery[]) with ordinality scopes (text_query, scope_number)`;
 }
 
-/** Returns the condition that a `search_places` row matches `text` in a row of `selectScopes`. */
-export function matchesText(text: SearchText): RawBuilder<boolean> {
-  return sql`terms @@ text_query and names like ${`% ${findUnindexedTerm(text)?.word ?? ''}%`}`;
-}
+/** The condition that a `search_places` row matches a row of `selectScopes`. */
+export const MATCHES_TEXT = sql<boolean>`terms @@ text_query`;
 
 /** Returns the prominence of a matching `search_places` row, adjusted by how well it matches. */
 export function selectRelevance(text: SearchText): RawBuilder<number> {

@@ -7,7 +7,7 @@ import { getBoxAround, isInBox, selectDistance } from '../geography';
 import { SPATIAL_TIERS } from '../scopes';
 import { isInArea, NEARBY_RADIUS_METERS, type SearchPlan, type TextSearch } from '../searchPlan';
 import { excludeFromIndexes, isAfterKey, type PageRequest } from './searchResults';
-import { matchesText, selectRelevance, selectScopes } from '../matching/textMatches';
+import { MATCHES_TEXT, selectRelevance, selectScopes } from '../matching/textMatches';
 
 /** A query for the `id` and `score` of at most one page of `search_places` rows. */
 type Ranking = RawBuilder<unknown>;
@@ -109,7 +109,7 @@ function rankTextMatches(textSearch: TextSearch, plan: SearchPlan, page: PageReq
   const { area, distanceOrigin } = plan;
 
   function rankScopes(scopes: string[], score: RawBuilder<number>, condition: Condition): Ranking {
-    const best = selectBest(score, [matchesText(text), ...listFilters(plan), condition], page);
+    const best = selectBest(score, [MATCHES_TEXT, ...listFilters(plan), condition], page);
     return sql`select best.* from ${selectScopes(text, scopes)}, lateral ${best} best`;
   }
 
