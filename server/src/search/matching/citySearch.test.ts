@@ -4,7 +4,6 @@ import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/se
 import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
 
 const { database, insertCafe, search, searchIds, suggest } = await setUpSearchTests();
-const NEAR_ROME = { lat: 41.9, lng: 12.5 };
 
 async function suggestCityIds(q) {
   return (await suggest({ q })).cities.map(({ id }) => id);

@@ -5,7 +5,7 @@ import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/se
 import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
 import { indexPlaceNames } from '../nameIndex';
 
-const { database, client, insertCafe, search, searchIds, suggest } = await setUpSearchTests();
+const { database, client, insertCafe, searchIds, suggest } = await setUpSearchTests();
 const NEAR_ROME = { lat: 41.9, lng: 12.5 };
 
 async function suggestPlaceIds(query) {
