@@ -31,5 +31,6 @@ export const cityEventSchema = z.object({
   venueName: z.string().nullable().describe('The name of venue, else the calendar location text.'),
   venue: placeSummarySchema.nullable(),
   ticketUrl: z.string().nullable(),
+  isCancelled: z.boolean().describe('A cancelled event has no description and no ticketUrl.'),
 });
 export type CityEvent = z.infer<typeof cityEventSchema>;

@@ -183,5 +183,6 @@ export const CONCERT: CityEvent = {
   venuePlaceId: PANTHEON.id,
   venueName: PANTHEON.name,
   venue: PANTHEON,
+  isCancelled: false,
   ticketUrl: null,
 };

@@ -51,5 +51,6 @@ export async function loadEvent(
     venueName: venue?.name ?? row.location_text,
     venue,
     ticketUrl: row.ticket_url,
+    isCancelled: row.is_cancelled,
   };
 }

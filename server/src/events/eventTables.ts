@@ -20,6 +20,8 @@ export type EventTables = {
     /** When the event leaves search: `ends_at`, else the end of its local day. */
     listed_until: Date;
     is_all_day: boolean;
+    /** True once the calendar no longer schedules the occurrence. It then leaves search. */
+    is_cancelled: Generated<boolean>;
     time_zone: string;
     /** May be an alias. */
     venue_place_id: string | null;

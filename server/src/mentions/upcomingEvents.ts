@@ -16,6 +16,7 @@ export function findUpcomingEventRows(
     .selectAll()
     .where('city_id', '=', cityId)
     .where('listed_until', '>', from)
+    .where('is_cancelled', '=', false)
     .orderBy('series_id')
     .orderBy('starts_at');
   return database

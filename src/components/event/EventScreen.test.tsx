@@ -56,3 +56,8 @@ test('an event that is over says so', async () => {
   await renderEvent({ startsAt: '2027-01-02T18:00:00Z', endsAt: '2027-01-02T20:00:00Z' });
   expect(screen.getByText('Ended')).toBeOnTheScreen();
 });
+
+test('a cancelled event says so', async () => {
+  await renderEvent({ isCancelled: true });
+  expect(screen.getByText('No longer scheduled')).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ export function EventScreen({ eventId }: EventScreenProps): ReactNode {
 
   const { venueName, venuePlaceId, description } = event;
   const ticketLink = getTicketLink(event.ticketUrl);
-  const hasEnded = event.endsAt !== null && new Date(event.endsAt) <= now;
+  const hasEnded = !event.isCancelled && event.endsAt !== null && new Date(event.endsAt) <= now;
   return (
     <DetailPage
       title={event.title}
@@ -48,6 +48,7 @@ export function EventScreen({ eventId }: EventScreenProps): ReactNode {
     >
       <View className="my-2 flex-row flex-wrap gap-1.5">
         <KindBadge kind="event" />
+        {event.isCancelled && <Tag color="danger" label={formatMessage('event.cancelled')} />}
         {hasEnded && <Tag color="secondary" label={formatMessage('event.ended')} />}
       </View>
       <FlatRow icon="calendar" label={describeEventDates(event)} />

@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       ends_at timestamptz,
       listed_until timestamptz not null,
       is_all_day boolean not null,
+      is_cancelled boolean not null default false,
       time_zone text not null,
       venue_place_id text collate "C",
       location_text text,

@@ -60,6 +60,7 @@ async function createEventRow(
     ends_at: occurrence.endsAt,
     listed_until: occurrence.listedUntil,
     is_all_day: occurrence.isAllDay,
+    is_cancelled: false,
     // An all-day event runs between midnights in the city's zone.
     time_zone: venue && !occurrence.isAllDay ? venue.time_zone : city.time_zone,
     venue_place_id: venue?.id ?? null,

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { CalendarImport, EventChanges } from './eventRows';
 import type { Database } from '../../database/database';
@@ -12,6 +12,7 @@ const CONTENT_COLUMNS: (keyof EventRow)[] = [
   'ends_at',
   'listed_until',
   'is_all_day',
+  'is_cancelled',
   'time_zone',
   'venue_place_id',
   'location_text',
@@ -20,21 +21,34 @@ const CONTENT_COLUMNS: (keyof EventRow)[] = [
   'ticket_url',
 ];
 
-/** Applies `batch`. Occurrences that ended by `from` stay, so that their IDs keep resolving. */
+/** Cancels the occurrences after `from` that meet `condition`. Their IDs keep resolving. */
+async function cancelOccurrences(
+  database: Database,
+  { from, summary }: CalendarImport,
+  condition: RawBuilder<boolean>,
+): Promise<void> {
+  const { numAffectedRows } = await sql`
+    update events set is_cancelled = true, description = '{}', ticket_url = null
+    where ${condition} and listed_until > ${from} and not is_cancelled
+  `.execute(database);
+  summary.removedCount += Number(numAffectedRows);
+}
+
 export async function saveEventChanges(
   database: Database,
-  { calendar, from, summary }: CalendarImport,
+  calendarImport: CalendarImport,
   batch: EventChanges[],
 ): Promise<void> {
+  const { calendar, summary } = calendarImport;
   const rows = batch.flatMap((changes) => changes.rows);
   const replacedSeriesIds = batch.flatMap((changes) => changes.replacedSeriesIds);
   const removedIds = batch.flatMap((changes) => changes.removedIds);
   const ids = rows.map((row) => row.id);
-  const { numAffectedRows: removedCount } = await sql`
-    delete from events
-    where (series_id = any(${replacedSeriesIds}) or id = any(${removedIds}))
-      and listed_until > ${from} and id <> all(${ids})
-  `.execute(database);
+  await cancelOccurrences(
+    database,
+    calendarImport,
+    sql`(series_id = any(${replacedSeriesIds}) or id = any(${removedIds})) and id <> all(${ids})`,
+  );
 
   const columns = sql.join(CONTENT_COLUMNS.map((column) => sql.id(column)));
   const storedValues = sql.join(CONTENT_COLUMNS.map((column) => sql.id('events', column)));
@@ -56,18 +70,18 @@ export async function saveEventChanges(
   summary.addedCount += addedCount;
   summary.updatedCount += writtenRows.length - addedCount;
   summary.unchangedCount += rows.length - writtenRows.length;
-  summary.removedCount += Number(removedCount);
 }
 
-/** Removes the occurrences after `from` of events that have left `calendar` since its last import. */
-export async function removeUnlistedSeries(
+/** Cancels the events that have left the calendar since its last import. */
+export async function cancelUnlistedSeries(
   database: Database,
-  { calendar, city, from, summary }: CalendarImport,
+  calendarImport: CalendarImport,
 ): Promise<void> {
-  const { numAffectedRows } = await sql`
-    delete from events
-    where city_id = ${city.id} and listed_until > ${from} and calendar_id = ${calendar.id}
-      and series_id <> all(${[...calendar.eventsBySeriesId.keys()]})
-  `.execute(database);
-  summary.removedCount += Number(numAffectedRows);
+  const { calendar, city } = calendarImport;
+  const seriesIds = [...calendar.eventsBySeriesId.keys()];
+  await cancelOccurrences(
+    database,
+    calendarImport,
+    sql`city_id = ${city.id} and calendar_id = ${calendar.id} and series_id <> all(${seriesIds})`,
+  );
 }

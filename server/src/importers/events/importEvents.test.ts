@@ -33,8 +33,13 @@ function importCalendar(...events) {
   return importText(formatCalendar(...events));
 }
 
-function listRows() {
-  return database.selectFrom('events').selectAll().orderBy('starts_at').execute();
+function listRows({ isCancelled = false } = {}) {
+  return database
+    .selectFrom('events')
+    .selectAll()
+    .where('is_cancelled', '=', isCancelled)
+    .orderBy('starts_at')
+    .execute();
 }
 
 test('stores an event without a UID once when it is imported twice', async () => {
@@ -63,6 +68,21 @@ test('a re-import moves one occurrence and removes an excluded one', async () =>
 test('a re-import removes a cancelled series', async () => {
   await importCalendar(WEEKLY_CONCERT);
   expect((await importCalendar([...WEEKLY_CONCERT, 'STATUS:CANCELLED'])).removedCount).toBe(3);
+});
+
+test('a cancelled event keeps its ID and loses its ticket link', async () => {
+  const event = [...CONCERT, 'URL:https://example.com/tickets'];
+  await importText(formatCalendar(event), { hasTicketLinks: true });
+  const [{ id }] = await listRows();
+  await importText(formatCalendar([...event, 'STATUS:CANCELLED']), { hasTicketLinks: true });
+  expect(await listRows({ isCancelled: true })).toMatchObject([{ id, ticket_url: null }]);
+});
+
+test('a re-import restores an event that is scheduled again', async () => {
+  await importCalendar(CONCERT);
+  await importCalendar([...CONCERT, 'STATUS:CANCELLED']);
+  await importCalendar(CONCERT);
+  expect(await listRows()).toHaveLength(1);
 });
 
 test('a file that cancels one occurrence keeps the others', async () => {

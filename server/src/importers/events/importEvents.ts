@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { findRawValue, readCalendarFile } from './calendarFile';
 import { type CalendarImport, createSeriesChanges, type EventChanges } from './eventRows';
-import { removeUnlistedSeries, saveEventChanges } from './eventStorage';
+import { cancelUnlistedSeries, saveEventChanges } from './eventStorage';
 import { createVenueFinder } from './venueFinder';
 import { requireCityRow } from '../../cities/cityRepository';
 import type { Database } from '../../database/database';
@@ -60,7 +60,7 @@ async function importCalendar(
     }
   }
   await saveEventChanges(database, calendarImport, batch);
-  await removeUnlistedSeries(database, calendarImport);
+  await cancelUnlistedSeries(database, calendarImport);
 }
 
 /** Imports iCalendar files in one transaction. The summary counts occurrences. */

@@ -23,7 +23,7 @@ type Venue = Pick<
 
 type EventCardRow = Omit<
   EventRow,
-  'description' | 'listed_until' | 'venue_place_id' | 'ticket_url'
+  'description' | 'listed_until' | 'is_cancelled' | 'venue_place_id' | 'ticket_url'
 > & {
   score: number;
   venue: Venue | null;
@@ -45,7 +45,8 @@ function selectScore({ distanceOrigin }: SearchPlan): RawBuilder<number> {
 function isUpcomingInArea({ area, startedAt }: SearchPlan): RawBuilder<boolean> {
   const isInSameCity =
     area.kind === 'nearby' ? sql`city_id = ${area.cityId ?? null} and lat is null` : sql`false`;
-  return sql`listed_until > ${startedAt} and (${isInArea(area, LOCATION)} or ${isInSameCity})`;
+  return sql`listed_until > ${startedAt} and not is_cancelled
+    and (${isInArea(area, LOCATION)} or ${isInSameCity})`;
 }
 
 function createEventResult(row: EventCardRow, language: Language): SearchResult<EventItem> {

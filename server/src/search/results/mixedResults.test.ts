@@ -34,6 +34,12 @@ describe('events', () => {
     expect(await searchIds({ cityId, category: 'event' })).toEqual(['in-progress', 'later']);
   });
 
+  test('leave search once cancelled', async () => {
+    await insertOccurrence('cancelled', 1, { is_cancelled: true });
+
+    expect(await searchIds({ cityId, category: 'event' })).toEqual([]);
+  });
+
   test('show only the next occurrence of a series among other kinds', async () => {
     await insertOccurrence('past', -6, { series_id: 'weekly' });
     await insertOccurrence('next', 1, { series_id: 'weekly' });
