@@ -52,6 +52,14 @@ export async function updateWalkProgress(
   );
 }
 
+/** Returns a finished walk to the stop where it was finished. */
+export async function resumeWalkProgress(executor: SqlExecutor, walkId: string): Promise<void> {
+  await executor.runStatement(
+    `UPDATE walk_progress SET state = 'inProgress', updated_at = ? WHERE walk_id = ?`,
+    [new Date().toISOString(), walkId],
+  );
+}
+
 /** Records whether Walk mode is showing the walk. The flag stays set if the app is killed. */
 export async function writeIsWalkOpen(
   executor: SqlExecutor,

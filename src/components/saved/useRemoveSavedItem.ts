@@ -12,7 +12,7 @@ export function useRemoveSavedItem(): (key: SavedItemKey) => void {
     const item = await removeSavedItem(database, key);
     if (!item) return;
     showSnackbar(formatMessage('saved.item.removed', { name: isolateText(item.place.name) }), {
-      label: formatMessage('saved.undo'),
+      label: formatMessage('common.undo'),
       onPress: () => restoreItem(item),
     });
   });

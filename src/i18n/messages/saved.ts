@@ -6,7 +6,6 @@ export const savedMessages = defineMessages({
     collections: 'Collections',
     newCollection: 'New collection',
     hint: 'Tap the bookmark on any place to keep it here, even with no connection.',
-    undo: 'Undo',
     button: {
       saved: 'Saved. Change collections',
       title: 'Save to a collection',
@@ -61,7 +60,6 @@ export const savedMessages = defineMessages({
     collections: 'المجموعات',
     newCollection: 'مجموعة جديدة',
     hint: 'اضغط علامة الحفظ في صفحة أي مكان لتجده هنا، حتى دون اتصال.',
-    undo: 'تراجع',
     button: {
       saved: 'محفوظ. تغيير المجموعات',
       title: 'الحفظ في مجموعة',

@@ -44,6 +44,15 @@ test('Finish at the last stop stores the walk as finished', async () => {
   expect(await readWalkProgress(database, ROME_WALK.id)).toMatchObject({ state: 'finished' });
 });
 
+test('Undo after Finish reopens the walk at its last stop', async () => {
+  await walkToSecondStop();
+  await pressControl('Next');
+  await pressControl('Next');
+  await pressControl('Finish');
+  await pressControl('Undo');
+  expect(screen.getByRole('header', { name: /Stop 4 of 4/ })).toBeOnTheScreen();
+});
+
 test('finishing early returns to a walk that can be repeated', async () => {
   await walkToSecondStop();
   await pressControl('Finish this walk');
