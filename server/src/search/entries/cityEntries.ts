@@ -15,6 +15,9 @@ const CONTENT_BONUS = 1000;
 
 const LATIN_OR_ARABIC_NAME = /^[a-z\d\u0621-\u064a]+$/;
 
+/** GeoNames romanizes other scripts by machine, in lowercase: Lomé is also `rome`, from Japanese. */
+const MACHINE_ROMANIZED_NAME = /^[a-z ]+$/;
+
 function calculateWeight(city: CityRow): number {
   return (
     Math.round(WEIGHT_PER_POPULATION_DIGIT * Math.log10(city.population + 1)) +
@@ -35,6 +38,7 @@ export function createCityEntries(city: CityRow): CityEntry[] {
     joinSearchWords,
   );
   const otherNames = alternateNames
+    .filter((name) => !MACHINE_ROMANIZED_NAME.test(name))
     .map(joinSearchWords)
     .filter((name) => city.place_count > 0 || LATIN_OR_ARABIC_NAME.test(name));
   const weight = calculateWeight(city);

@@ -38,6 +38,12 @@ describe('city names', () => {
     expect(await suggestCityIds('marino')).toEqual(['large']);
   });
 
+  test('ignores a machine romanization among the alternate names', async () => {
+    await insertCity(database, { id: 'lome', name: 'Lomé', alternate_names: ['rome'] });
+
+    expect(await suggestCityIds('rome')).toEqual([ROME.id]);
+  });
+
   test('ranks a city with places above a larger namesake without', async () => {
     await insertCity(database, {
       id: 'large',
