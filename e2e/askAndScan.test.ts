@@ -24,7 +24,7 @@ test('a photo of a plaque is read', async () => {
   const page = await openPreview('/scan', AT_COLOSSEUM);
   const plaquePage = await page.context().browser().newPage();
   await plaquePage.setContent(
-    '<h1 style="font: 72px sans-serif; margin: 200px">ARCH OF CONSTANTINE<br>DEDICATED IN THE YEAR 315</h1>',
+    '<h1 style="font: 60px sans-serif; margin: 100px; white-space: nowrap">ARCH OF CONSTANTINE<br>DEDICATED IN THE YEAR 315</h1>',
   );
   const buffer = await plaquePage.screenshot();
 
