@@ -27,8 +27,9 @@ test('saved places become a planned walk that resumes after a restart', async ()
     await pressButton(page, name);
   }
   await readText(page, 'Stop 2 of 2');
-  // The story offer is read from SQLite after the progress has been written.
-  await readText(page, 'Play my free story');
+  // SQLite runs statements in order, so once the story is cached and plays, the progress is stored.
+  await pressButton(page, 'Play my free story');
+  await page.getByTestId('story-paragraph').first().waitFor();
 
   await page.goto('/');
   expect(await readText(page, /^Stop \d of/)).toBe('Stop 2 of 2');
