@@ -24,10 +24,16 @@ export type EventChanges = {
   replacedSeriesIds: string[];
   /** Occurrences that are cancelled or otherwise skipped. */
   removedIds: string[];
+  /** Series and occurrences that are marked private. */
+  privateIds: string[];
 };
 
 function getOccurrenceId(seriesId: string, { key }: Occurrence): string {
   return key ? `${seriesId}-${key}` : seriesId;
+}
+
+function isPrivate(event: CalendarEvent): boolean {
+  return event.class === 'PRIVATE' || event.class === 'CONFIDENTIAL';
 }
 
 function findSkipReason(
@@ -36,7 +42,7 @@ function findSkipReason(
   { title }: EventContent,
 ): string | undefined {
   if (calendar.isCancellation || event.status === 'CANCELLED') return 'cancelled';
-  if (event.class === 'PRIVATE' || event.class === 'CONFIDENTIAL') return 'marked private';
+  if (isPrivate(event)) return 'marked private';
   return (title.en ?? title.ar) ? undefined : 'SUMMARY is missing';
 }
 
@@ -93,11 +99,12 @@ export async function createSeriesChanges(
   }
 
   // A file with only RECURRENCE-ID events amends a series that another file defines.
-  const isWholeSeries = events.some((event) => !event.recurrenceid);
+  const seriesEvent = events.find((event) => !event.recurrenceid);
   const changes: EventChanges = {
     rows: [],
-    replacedSeriesIds: isWholeSeries ? [seriesId] : [],
+    replacedSeriesIds: seriesEvent ? [seriesId] : [],
     removedIds: [],
+    privateIds: seriesEvent && isPrivate(seriesEvent) ? [seriesId] : [],
   };
   const contentByEvent = new Map<CalendarEvent, EventContent>();
   for (const occurrence of occurrences) {
@@ -106,7 +113,8 @@ export async function createSeriesChanges(
     const skipReason = findSkipReason(calendar, occurrence.event, content);
     if (skipReason) {
       countSkipped(summary, skipReason);
-      changes.removedIds.push(getOccurrenceId(seriesId, occurrence));
+      const skippedIds = isPrivate(occurrence.event) ? changes.privateIds : changes.removedIds;
+      skippedIds.push(getOccurrenceId(seriesId, occurrence));
     } else {
       changes.rows.push(await createEventRow(calendarImport, seriesId, occurrence, content));
     }

@@ -34,6 +34,18 @@ async function cancelOccurrences(
   summary.removedCount += Number(numAffectedRows);
 }
 
+/** Deletes the series and occurrences in `privateIds`, so that no link shows their titles. */
+async function deletePrivateEvents(
+  database: Database,
+  { summary }: CalendarImport,
+  privateIds: string[],
+): Promise<void> {
+  const { numAffectedRows } = await sql`
+    delete from events where series_id = any(${privateIds}) or id = any(${privateIds})
+  `.execute(database);
+  summary.removedCount += Number(numAffectedRows);
+}
+
 export async function saveEventChanges(
   database: Database,
   calendarImport: CalendarImport,
@@ -43,7 +55,9 @@ export async function saveEventChanges(
   const rows = batch.flatMap((changes) => changes.rows);
   const replacedSeriesIds = batch.flatMap((changes) => changes.replacedSeriesIds);
   const removedIds = batch.flatMap((changes) => changes.removedIds);
+  const privateIds = batch.flatMap((changes) => changes.privateIds);
   const ids = rows.map((row) => row.id);
+  await deletePrivateEvents(database, calendarImport, privateIds);
   await cancelOccurrences(
     database,
     calendarImport,

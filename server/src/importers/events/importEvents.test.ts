@@ -42,6 +42,12 @@ function listRows({ isCancelled = false } = {}) {
     .execute();
 }
 
+/** Returns the day of the month of each row, cancelled or not. */
+async function listStoredDays() {
+  const rows = await database.selectFrom('events').selectAll().orderBy('starts_at').execute();
+  return rows.map((row) => row.starts_at.getUTCDate());
+}
+
 test('stores an event without a UID once when it is imported twice', async () => {
   await importText(formatCalendar(CONCERT.slice(1)), {}, 'first.ics');
   const summary = await importText(formatCalendar(CONCERT.slice(1)), {}, 'second.ics');
@@ -83,6 +89,22 @@ test('a re-import restores an event that is scheduled again', async () => {
   await importCalendar([...CONCERT, 'STATUS:CANCELLED']);
   await importCalendar(CONCERT);
   expect(await listRows()).toHaveLength(1);
+});
+
+test('a re-import deletes a series that has become private, ended occurrences included', async () => {
+  await importCalendar(WEEKLY_CONCERT);
+  await importText(formatCalendar([...WEEKLY_CONCERT, 'CLASS:PRIVATE']), { from: '2027-03-10' });
+  expect(await listStoredDays()).toEqual([]);
+});
+
+test('a re-import deletes only the occurrence that has become private', async () => {
+  await importCalendar(WEEKLY_CONCERT);
+  await importCalendar(WEEKLY_CONCERT, [
+    ...CONCERT,
+    'RECURRENCE-ID:20270305T200000',
+    'CLASS:PRIVATE',
+  ]);
+  expect(await listStoredDays()).toEqual([12, 19]);
 });
 
 test('a file that cancels one occurrence keeps the others', async () => {
