@@ -26,9 +26,9 @@ type SearchTestContext = {
   database: Database;
   client: supertest.Agent;
   insertCafe: (id: string, name: string, overrides?: Partial<PlaceRow>) => Promise<void>;
-  search: (query: object) => Promise<SearchResponse>;
+  getSearchPage: (query: object) => Promise<SearchResponse>;
   searchIds: (query: object) => Promise<string[]>;
-  suggest: (query: object) => Promise<SuggestResponse>;
+  getSuggestions: (query: object) => Promise<SuggestResponse>;
 };
 
 /** Serves the place and city routers from a database that holds Rome and Cairo before each test. */
@@ -57,21 +57,21 @@ export async function setUpSearchTests(): Promise<SearchTestContext> {
     });
   }
 
-  async function search(query: object): Promise<SearchResponse> {
+  async function getSearchPage(query: object): Promise<SearchResponse> {
     const { body } = await client.get('/places/search').query(query).expect(200);
     return searchResponseSchema.parse(body);
   }
 
-  async function suggest(query: object): Promise<SuggestResponse> {
+  async function getSuggestions(query: object): Promise<SuggestResponse> {
     const { body } = await client.get('/places/suggest').query(query).expect(200);
     return suggestResponseSchema.parse(body);
   }
 
   async function searchIds(query: object): Promise<string[]> {
-    return (await search(query)).items.map(({ id }) => id);
+    return (await getSearchPage(query)).items.map(({ id }) => id);
   }
 
-  return { database, client, insertCafe, search, searchIds, suggest };
+  return { database, client, insertCafe, getSearchPage, searchIds, getSuggestions };
 }
 
 /** Inserts a walk, by default in the center of Rome. */

@@ -22,8 +22,8 @@ export type EventChanges = {
   rows: EventRow[];
   /** Series that keep only the occurrences in `rows`. */
   replacedSeriesIds: string[];
-  /** Occurrences that are cancelled or otherwise skipped. */
-  removedIds: string[];
+  /** Occurrences that are cancelled or lack a title. */
+  cancelledIds: string[];
   /** Series and occurrences that are marked private. */
   privateIds: string[];
 };
@@ -103,7 +103,7 @@ export async function createSeriesChanges(
   const changes: EventChanges = {
     rows: [],
     replacedSeriesIds: seriesEvent ? [seriesId] : [],
-    removedIds: [],
+    cancelledIds: [],
     privateIds: seriesEvent && isPrivate(seriesEvent) ? [seriesId] : [],
   };
   const contentByEvent = new Map<CalendarEvent, EventContent>();
@@ -113,7 +113,7 @@ export async function createSeriesChanges(
     const skipReason = findSkipReason(calendar, occurrence.event, content);
     if (skipReason) {
       countSkipped(summary, skipReason);
-      const skippedIds = isPrivate(occurrence.event) ? changes.privateIds : changes.removedIds;
+      const skippedIds = isPrivate(occurrence.event) ? changes.privateIds : changes.cancelledIds;
       skippedIds.push(getOccurrenceId(seriesId, occurrence));
     } else {
       changes.rows.push(await createEventRow(calendarImport, seriesId, occurrence, content));

@@ -54,14 +54,14 @@ export async function saveEventChanges(
   const { calendar, summary } = calendarImport;
   const rows = batch.flatMap((changes) => changes.rows);
   const replacedSeriesIds = batch.flatMap((changes) => changes.replacedSeriesIds);
-  const removedIds = batch.flatMap((changes) => changes.removedIds);
+  const cancelledIds = batch.flatMap((changes) => changes.cancelledIds);
   const privateIds = batch.flatMap((changes) => changes.privateIds);
   const ids = rows.map((row) => row.id);
   await deletePrivateEvents(database, calendarImport, privateIds);
   await cancelOccurrences(
     database,
     calendarImport,
-    sql`(series_id = any(${replacedSeriesIds}) or id = any(${removedIds})) and id <> all(${ids})`,
+    sql`(series_id = any(${replacedSeriesIds}) or id = any(${cancelledIds})) and id <> all(${ids})`,
   );
 
   const columns = sql.join(CONTENT_COLUMNS.map((column) => sql.id(column)));

@@ -3,10 +3,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/server/placeFixtures';
 import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
 
-const { database, insertCafe, search, searchIds, suggest } = await setUpSearchTests();
+const { database, insertCafe, getSearchPage, searchIds, getSuggestions } = await setUpSearchTests();
 
 async function suggestCityIds(q) {
-  return (await suggest({ q })).cities.map(({ id }) => id);
+  return (await getSuggestions({ q })).cities.map(({ id }) => id);
 }
 
 beforeEach(async () => {
@@ -62,14 +62,14 @@ describe('city names', () => {
     ['القاهرة', CAIRO.id],
     ['rom', null],
   ])('%s has the namedCityId %s', async (q, expectedId) => {
-    expect((await suggest({ q })).namedCityId).toBe(expectedId);
+    expect((await getSuggestions({ q })).namedCityId).toBe(expectedId);
   });
 
   test('gives no namedCityId for a town without places that shares a word with a sight', async () => {
     await insertCity(database, { id: 'town', name: 'Trevi', population: 8000 });
     await insertPlace(database, { name_en: 'Trevi Fountain' });
 
-    expect((await suggest({ q: 'trevi' })).namedCityId).toBeNull();
+    expect((await getSuggestions({ q: 'trevi' })).namedCityId).toBeNull();
   });
 
   test('ranks a district below a smaller town', async () => {
@@ -92,7 +92,7 @@ describe('city names', () => {
   test.each([{ q: 'Rome' }, { q: 'Rome, Italy' }, { q: 'rmoe' }, { q: 'روما', cityId: CAIRO.id }])(
     'searching for %j lists the sights of Rome',
     async (query) => {
-      expect(await search(query)).toMatchObject({
+      expect(await getSearchPage(query)).toMatchObject({
         items: [{ id: 'colosseum' }],
         city: { id: ROME.id },
       });
@@ -100,7 +100,10 @@ describe('city names', () => {
   );
 
   test('searching for a city without places returns that city and no items', async () => {
-    expect(await search({ q: 'cairo' })).toMatchObject({ items: [], city: { id: CAIRO.id } });
+    expect(await getSearchPage({ q: 'cairo' })).toMatchObject({
+      items: [],
+      city: { id: CAIRO.id },
+    });
   });
 
   test.each(['colosseum rome', 'rome coloseum', 'landmarks in Rome'])(

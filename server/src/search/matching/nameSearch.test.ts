@@ -5,11 +5,11 @@ import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/se
 import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
 import { indexPlaceNames } from '../nameIndex';
 
-const { database, client, insertCafe, searchIds, suggest } = await setUpSearchTests();
+const { database, client, insertCafe, searchIds, getSuggestions } = await setUpSearchTests();
 const NEAR_ROME = { lat: 41.9, lng: 12.5 };
 
 async function suggestPlaceIds(query) {
-  return (await suggest(query)).places.map(({ id }) => id);
+  return (await getSuggestions(query)).places.map(({ id }) => id);
 }
 
 beforeEach(async () => {
@@ -184,7 +184,7 @@ describe('kinds of place', () => {
 describe('special characters', () => {
   test.each(['%', '_', "'", '\\', ':* | !', '🍕'])('%s matches nothing', async (q) => {
     expect(await searchIds({ q, cityId: ROME.id })).toEqual([]);
-    expect(await suggest({ q })).toEqual({ cities: [], places: [], namedCityId: null });
+    expect(await getSuggestions({ q })).toEqual({ cities: [], places: [], namedCityId: null });
   });
 
   test('rejects NUL and names q', async () => {

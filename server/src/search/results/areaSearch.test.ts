@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { CAIRO, insertCity, insertPlace, ROME } from '../../../../dev/testing/server/placeFixtures';
 import { setUpSearchTests } from '../../../../dev/testing/server/searchFixtures';
 
-const { database, client, search, searchIds } = await setUpSearchTests();
+const { database, client, getSearchPage, searchIds } = await setUpSearchTests();
 const CENTER = { lat: ROME.lat, lng: ROME.lng };
 const METERS_PER_DEGREE = 111_195;
 
@@ -72,18 +72,18 @@ describe('near a position', () => {
     await insertCity(database, { id: 'suburb', name: 'Suburb', lat: 42, population: 900 });
     await insertPlace(database, { lat: 42.001 });
 
-    expect((await search({ lat: 42, lng: ROME.lng })).city?.id).toBe(ROME.id);
+    expect((await getSearchPage({ lat: 42, lng: ROME.lng })).city?.id).toBe(ROME.id);
   });
 
   test('returns a city that has no places yet', async () => {
-    expect((await search({ lat: 30.04, lng: 31.23 })).city).toMatchObject({
+    expect((await getSearchPage({ lat: 30.04, lng: 31.23 })).city).toMatchObject({
       id: CAIRO.id,
       placeCount: 0,
     });
   });
 
   test('returns no city at sea', async () => {
-    expect((await search({ lat: 0, lng: 0 })).city).toBeNull();
+    expect((await getSearchPage({ lat: 0, lng: 0 })).city).toBeNull();
   });
 
   test('rejects sort=distance without a position', async () => {

@@ -8,7 +8,7 @@ import {
   setUpSearchTests,
 } from '../../../../dev/testing/server/searchFixtures';
 
-const { database, search, searchIds } = await setUpSearchTests();
+const { database, getSearchPage, searchIds } = await setUpSearchTests();
 const cityId = ROME.id;
 
 function insertOccurrence(id, dayOffset, overrides = {}) {
@@ -20,7 +20,7 @@ test('lists sights first, with a walk and an event among the first ten', async (
   await insertWalk(database);
   await insertEvent(database);
 
-  const kinds = (await search({ cityId, limit: 10 })).items.map(({ kind }) => kind);
+  const kinds = (await getSearchPage({ cityId, limit: 10 })).items.map(({ kind }) => kind);
 
   expect([...new Set(kinds)]).toEqual(['place', 'walk', 'event']);
 });
@@ -89,7 +89,7 @@ describe('events', () => {
   test('fall back to the title in the other language', async () => {
     await insertEvent(database, { title: { ar: 'حفل' } });
 
-    expect((await search({ cityId, lang: 'en' })).items[0].name).toBe('حفل');
+    expect((await getSearchPage({ cityId, lang: 'en' })).items[0].name).toBe('حفل');
   });
 });
 

@@ -11,7 +11,7 @@ import {
   setUpSearchTests,
 } from '../../../../dev/testing/server/searchFixtures';
 
-const { database, client, search, searchIds } = await setUpSearchTests();
+const { database, client, getSearchPage, searchIds } = await setUpSearchTests();
 const POSITION = { lat: 41.9, lng: 12.5 };
 const ITEM_COUNT = 36;
 
@@ -38,7 +38,7 @@ beforeEach(async () => {
 });
 
 async function collectIds(query) {
-  const { items, nextCursor } = await search(query);
+  const { items, nextCursor } = await getSearchPage(query);
   const laterIds = nextCursor ? await collectIds({ ...query, cursor: nextCursor }) : [];
   return [...items.map(({ id }) => id), ...laterIds];
 }
@@ -62,7 +62,7 @@ test('pages of any size concatenate to the whole list', async () => {
 });
 
 test('distances ascend across the three kinds', async () => {
-  const { items } = await search({ ...POSITION, sort: 'distance', limit: 200 });
+  const { items } = await getSearchPage({ ...POSITION, sort: 'distance', limit: 200 });
   const distances = items.map((item) => calculateDistanceMeters(POSITION, item));
 
   expect(distances).toEqual(distances.toSorted((first, second) => first - second));
@@ -70,7 +70,7 @@ test('distances ascend across the three kinds', async () => {
 
 test('later pages keep the position of the first page', async () => {
   const query = { ...POSITION, sort: 'distance', limit: 10 };
-  const { nextCursor: cursor } = await search(query);
+  const { nextCursor: cursor } = await getSearchPage(query);
 
   expect(await searchIds({ ...query, cursor, lat: 42.1 })).toEqual(
     await searchIds({ ...query, cursor }),
@@ -84,7 +84,7 @@ test('rejects a malformed cursor', async () => {
 });
 
 test('rejects the cursor of a different search', async () => {
-  const { nextCursor: cursor } = await search({ ...POSITION, limit: 1 });
+  const { nextCursor: cursor } = await getSearchPage({ ...POSITION, limit: 1 });
 
   const { status } = await client
     .get('/places/search')
