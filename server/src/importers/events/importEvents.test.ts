@@ -62,26 +62,39 @@ test('keeps the ID of a rescheduled event', async () => {
   expect(await listRows()).toMatchObject([{ id, starts_at: new Date('2027-03-09T19:00Z') }]);
 });
 
-test('a re-import moves one occurrence and removes an excluded one', async () => {
+test('a re-import moves a rescheduled occurrence', async () => {
   await importCalendar(WEEKLY_CONCERT);
-  await importCalendar(
-    [...WEEKLY_CONCERT, 'EXDATE:20270319T200000'],
-    ['UID:concert', 'RECURRENCE-ID:20270312T200000', 'DTSTART:20270313T200000'],
-  );
-  expect((await listRows()).map((row) => row.starts_at.getUTCDate())).toEqual([5, 13]);
+  await importCalendar(WEEKLY_CONCERT, [
+    'UID:concert',
+    'RECURRENCE-ID:20270312T200000',
+    'DTSTART:20270313T200000',
+  ]);
+  expect((await listRows()).map((row) => row.starts_at.getUTCDate())).toEqual([5, 13, 19]);
 });
 
-test('a re-import removes a cancelled series', async () => {
+test('a re-import cancels an excluded occurrence', async () => {
+  await importCalendar(WEEKLY_CONCERT);
+  await importCalendar([...WEEKLY_CONCERT, 'EXDATE:20270319T200000']);
+  expect((await listRows()).map((row) => row.starts_at.getUTCDate())).toEqual([5, 12]);
+});
+
+test('the summary counts each occurrence of a cancelled series as removed', async () => {
   await importCalendar(WEEKLY_CONCERT);
   expect((await importCalendar([...WEEKLY_CONCERT, 'STATUS:CANCELLED'])).removedCount).toBe(3);
 });
 
-test('a cancelled event keeps its ID and loses its ticket link', async () => {
+test('a cancelled event keeps its ID', async () => {
+  await importCalendar(CONCERT);
+  const [{ id }] = await listRows();
+  await importCalendar([...CONCERT, 'STATUS:CANCELLED']);
+  expect(await listRows({ isCancelled: true })).toMatchObject([{ id }]);
+});
+
+test('a cancelled event loses its ticket link', async () => {
   const event = [...CONCERT, 'URL:https://example.com/tickets'];
   await importText(formatCalendar(event), { hasTicketLinks: true });
-  const [{ id }] = await listRows();
   await importText(formatCalendar([...event, 'STATUS:CANCELLED']), { hasTicketLinks: true });
-  expect(await listRows({ isCancelled: true })).toMatchObject([{ id, ticket_url: null }]);
+  expect(await listRows({ isCancelled: true })).toMatchObject([{ ticket_url: null }]);
 });
 
 test('a re-import restores an event that is scheduled again', async () => {
@@ -114,7 +127,7 @@ test('a file that cancels one occurrence keeps the others', async () => {
   expect((await listRows()).map((row) => row.starts_at.getUTCDate())).toEqual([12, 19]);
 });
 
-test('a re-import removes an event that has left the file', async () => {
+test('a re-import cancels an event that has left the file', async () => {
   await importCalendar(CONCERT, FAIR);
   await importCalendar(FAIR);
   expect(await listRows()).toMatchObject([{ title: { en: 'Fair' } }]);
