@@ -1,7 +1,7 @@
 import { type CalendarEvent, parseCalendarEvent } from './calendarEvent';
 import type { CalendarFile } from './calendarFile';
 import { type EventContent, readEventContent } from './eventContent';
-import { HORIZON_DAYS, listOccurrences, type Occurrence } from './occurrences';
+import { HORIZON_DAYS, listBaseEvents, listOccurrences, type Occurrence } from './occurrences';
 import type { VenueFinder } from './venueFinder';
 import type { CityRow } from '../../cities/cityTables';
 import type { EventRow } from '../../events/eventTables';
@@ -98,13 +98,14 @@ export async function createSeriesChanges(
     );
   }
 
+  const baseEvents = listBaseEvents(events);
   // A file with only RECURRENCE-ID events amends a series that another file defines.
-  const seriesEvent = events.find((event) => !event.recurrenceid);
+  const isWholeSeries = baseEvents.length > 0;
   const changes: EventChanges = {
     rows: [],
-    replacedSeriesIds: seriesEvent ? [seriesId] : [],
+    replacedSeriesIds: isWholeSeries ? [seriesId] : [],
     cancelledIds: [],
-    privateIds: seriesEvent && isPrivate(seriesEvent) ? [seriesId] : [],
+    privateIds: isWholeSeries && baseEvents.every(isPrivate) ? [seriesId] : [],
   };
   const contentByEvent = new Map<CalendarEvent, EventContent>();
   for (const occurrence of occurrences) {

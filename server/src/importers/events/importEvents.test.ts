@@ -120,6 +120,16 @@ test('a re-import deletes only the occurrence that has become private', async ()
   expect(await listStoredDays()).toEqual([12, 19]);
 });
 
+test('a superseded private revision deletes nothing', async () => {
+  await importCalendar(WEEKLY_CONCERT);
+  const calendar = formatCalendar(
+    [...WEEKLY_CONCERT, 'SEQUENCE:1', 'CLASS:PRIVATE'],
+    [...WEEKLY_CONCERT, 'SEQUENCE:2'],
+  );
+  await importText(calendar, { from: '2027-03-10' });
+  expect(await listStoredDays()).toEqual([5, 12, 19]);
+});
+
 test('a file that cancels one occurrence keeps the others', async () => {
   await importCalendar(WEEKLY_CONCERT);
   const cancellation = formatCalendar([...CONCERT, 'RECURRENCE-ID:20270305T200000']);

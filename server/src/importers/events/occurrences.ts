@@ -111,17 +111,23 @@ function listStartDates(event: CalendarEvent, { from, timeZone }: ImportWindow):
   );
 }
 
+function sortBySequence(events: CalendarEvent[]): CalendarEvent[] {
+  return events.toSorted((left, right) => (left.sequence ?? 0) - (right.sequence ?? 0));
+}
+
+/** Returns the latest revision of the events that have no RECURRENCE-ID. */
+export function listBaseEvents(events: CalendarEvent[]): CalendarEvent[] {
+  const revisions = sortBySequence(events.filter((event) => !event.recurrenceid));
+  return revisions.filter((event) => event.sequence === revisions.at(-1)?.sequence);
+}
+
 /**
  * Returns the occurrences of `events`, which share one UID, that have not ended by `window.from`,
  * in order. An event with a RECURRENCE-ID replaces the occurrence that it names.
  */
 export function listOccurrences(events: CalendarEvent[], window: ImportWindow): Occurrence[] {
   const { from, timeZone } = window;
-  const revisions = events.toSorted((left, right) => (left.sequence ?? 0) - (right.sequence ?? 0));
-  const latestSequence = revisions.findLast((event) => !event.recurrenceid)?.sequence;
-  const baseEvents = revisions.filter(
-    (event) => !event.recurrenceid && event.sequence === latestSequence,
-  );
+  const baseEvents = listBaseEvents(events);
   const hasSeveralStarts = new Set(baseEvents.map(({ start }) => start.getTime())).size > 1;
   const isRecurring =
     hasSeveralStarts ||
@@ -134,7 +140,7 @@ export function listOccurrences(events: CalendarEvent[], window: ImportWindow): 
       occurrenceByKey.set(key, createOccurrence(event, date, key, timeZone));
     }
   }
-  for (const override of revisions) {
+  for (const override of sortBySequence(events)) {
     if (!override.recurrenceid) continue;
     const key = formatOccurrenceKey(baseEvents[0] ?? override, override.recurrenceid, timeZone);
     const event = { ...baseEvents[0], ...override };
